@@ -1,0 +1,33 @@
+const { defineConfig } = require('@playwright/test');
+
+const { findChromium } = require('./scripts/find-chromium');
+
+const port = Number(process.env.PORT ?? 4173);
+
+module.exports = defineConfig({
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  workers: process.env.CI ? 1 : '50%',
+  reporter: 'list',
+  projects: [
+    { name: 'journeys', testDir: 'e2e' },
+    { name: 'timings', testDir: 'bench/screens' },
+  ],
+  webServer: {
+    command: `serve dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${port}`,
+    env: { NO_UPDATE_CHECK: '1' },
+    port,
+  },
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 30_000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    },
+  },
+});
