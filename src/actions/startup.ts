@@ -1,0 +1,18 @@
+import { storesRestored } from '@/stores/restore';
+
+import { loadCatalog } from './catalog';
+import { watchSources } from './sources';
+
+/** Reads everything that the first screen needs. */
+export const restoreApp = async (): Promise<void> => {
+  await storesRestored();
+  await loadCatalog();
+};
+
+/** Each starts work that follows the stores while the app is open, and returns how to stop it. */
+const WATCHERS: (() => () => void)[] = [watchSources];
+
+export const startWatchers = (): (() => void) => {
+  const stops = WATCHERS.map((start) => start());
+  return () => stops.forEach((stop) => stop());
+};

@@ -1,0 +1,52 @@
+import type { TextInputProps } from 'react-native';
+import { TextInput, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+
+import { Txt } from './Txt';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  /** For a field that explains itself, such as search. Screen readers still get the label. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+export const Field = ({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className = '',
+  ...input
+}: FieldProps) => {
+  const palette = usePalette();
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      {!hideLabel && (
+        <Txt variant="label" tone="ink" className="font-medium">
+          {label}
+        </Txt>
+      )}
+      <TextInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        keyboardAppearance="dark"
+        placeholderTextColor={palette.muted}
+        selectionColor={palette.accent}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`rounded-lg border bg-well px-3 py-2.5 text-base text-ink ${input.multiline ? 'h-32' : 'min-h-12'} ${error ? 'border-danger' : 'border-line'}`}
+        {...input}
+      />
+      {error ? (
+        <Txt role="alert" variant="label" tone="danger">
+          {error}
+        </Txt>
+      ) : hint ? (
+        <Txt variant="caption">{hint}</Txt>
+      ) : null}
+    </View>
+  );
+};

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+import { now } from '@/services/clock.service';
+
+import { useIsOnScreen } from './useIsOnScreen';
+
+/** The present time, renewed at each multiple of `everyMs` while the screen shows. */
+export const useNow = (everyMs: number): number => {
+  const [nowMs, setNowMs] = useState(now);
+  const isOnScreen = useIsOnScreen();
+
+  useEffect(() => {
+    if (!isOnScreen) return undefined;
+    const tick = (): void => {
+      setNowMs(now());
+      timer = setTimeout(tick, everyMs - (now() % everyMs));
+    };
+    let timer = setTimeout(tick);
+    return () => clearTimeout(timer);
+  }, [everyMs, isOnScreen]);
+
+  return nowMs;
+};

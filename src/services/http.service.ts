@@ -1,0 +1,62 @@
+import axios from 'axios';
+
+import { SECOND_MS } from '@/astro/constants';
+import { messageOf } from '@/helpers/errors';
+
+export interface Reply {
+  status: number;
+  body: Uint8Array;
+  header(name: string): string | undefined;
+}
+
+export interface DownloadLimits {
+  maxBytes: number;
+  /** How long the server may send nothing. */
+  silenceMs?: number;
+}
+
+/** Gets an address and returns any complete reply, whatever its status. Throws a sentence for the user. */
+export const download = async (
+  url: string,
+  { maxBytes, silenceMs = 10 * SECOND_MS }: DownloadLimits,
+): Promise<Reply> => {
+  const tooLarge = `The reply is larger than ${maxBytes / 1e6} MB.`;
+  const controller = new AbortController();
+  let cause: string | undefined;
+  const giveUp = (why: string): void => {
+    cause = why;
+    controller.abort();
+  };
+  const awaitBytes = (): ReturnType<typeof setTimeout> =>
+    setTimeout(
+      () => giveUp(`The server sent nothing for ${silenceMs / SECOND_MS} s.`),
+      silenceMs,
+    );
+  let timer = awaitBytes();
+
+  try {
+    const { status, data, headers } = await axios.get<ArrayBuffer>(url, {
+      responseType: 'arraybuffer',
+      signal: controller.signal,
+      validateStatus: null,
+      onDownloadProgress: ({ loaded, total = 0 }) => {
+        clearTimeout(timer);
+        timer = awaitBytes();
+        if (Math.max(loaded, total) > maxBytes) giveUp(tooLarge);
+      },
+    });
+    if (data.byteLength > maxBytes) throw new Error((cause = tooLarge));
+    return {
+      status,
+      body: new Uint8Array(data),
+      header: (name) => headers[name.toLowerCase()],
+    };
+  } catch (error) {
+    throw new Error(
+      cause ??
+        `The server could not be reached, or the reply was cut off (${messageOf(error)}).`,
+    );
+  } finally {
+    clearTimeout(timer);
+  }
+};

@@ -1,0 +1,2 @@
+// Every job, by name. Whatever this imports must run without React Native, a DOM or a clock.
+export {};

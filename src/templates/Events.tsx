@@ -1,0 +1,7 @@
+import { Screen } from '@/components/Screen';
+
+export const Events = () => (
+  <Screen isTab title="Events">
+    {null}
+  </Screen>
+);

@@ -1,0 +1,7 @@
+import { Screen } from '@/components/Screen';
+
+export const Library = () => (
+  <Screen isTab title="Library">
+    {null}
+  </Screen>
+);
