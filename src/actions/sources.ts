@@ -3,12 +3,19 @@ import { addNetworkStateListener } from 'expo-network';
 import { MINUTE_MS } from '@/astro/constants';
 import { useForegroundStore } from '@/stores/foreground.store';
 
+import { CLOUD_SOURCES } from './clouds';
 import type { RefreshReason } from './feed';
+import { LIVE_SOURCES } from './live-sources';
+import { ORBIT_SOURCES } from './orbit-feed';
 import type { Source } from './source';
 import { refreshSource } from './source';
 
 /** In the order of Settings → Data sources. */
-export const SOURCES: Source[] = [];
+export const SOURCES: Source[] = [
+  ...ORBIT_SOURCES,
+  ...LIVE_SOURCES,
+  ...CLOUD_SOURCES,
+];
 
 export const refreshSources = async (
   reason: RefreshReason = 'routine',

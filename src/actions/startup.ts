@@ -1,6 +1,9 @@
 import { storesRestored } from '@/stores/restore';
 
+import { watchAurora } from './aurora';
 import { loadCatalog } from './catalog';
+import { watchReminders } from './reminders';
+import { watchSavedTransits } from './saved-transits';
 import { watchSources } from './sources';
 
 /** Reads everything that the first screen needs. */
@@ -10,7 +13,12 @@ export const restoreApp = async (): Promise<void> => {
 };
 
 /** Each starts work that follows the stores while the app is open, and returns how to stop it. */
-const WATCHERS: (() => () => void)[] = [watchSources];
+const WATCHERS: (() => () => void)[] = [
+  watchSources,
+  watchAurora,
+  watchSavedTransits,
+  watchReminders,
+];
 
 export const startWatchers = (): (() => void) => {
   const stops = WATCHERS.map((start) => start());
