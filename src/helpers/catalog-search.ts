@@ -1,0 +1,69 @@
+import type { Category, Satellite } from '@/astro/types';
+import { CATEGORIES } from '@/astro/types';
+
+const NOT_ALPHANUMERIC = /[^a-z0-9]+/g;
+
+/** "NOAA-19", "noaa 19" and "Nóaa19" are the same word. */
+const fold = (text: string): string =>
+  text.normalize('NFKD').toLowerCase().replace(NOT_ALPHANUMERIC, '');
+
+const indexes = new WeakMap<Satellite[], string[]>();
+
+/** For each satellite, its names and number, each between bars. */
+const indexOf = (satellites: Satellite[]): string[] => {
+  let index = indexes.get(satellites);
+  if (!index) {
+    index = satellites.map(({ name, element, noradId }) =>
+      name === element.name
+        ? `|${fold(name)}|${noradId}|`
+        : `|${fold(name)}|${fold(element.name)}|${noradId}|`,
+    );
+    indexes.set(satellites, index);
+  }
+  return index;
+};
+
+/** Those whose name, catalogue name or number holds every word: whole matches first, then beginnings. */
+export const searchCatalog = (
+  satellites: Satellite[],
+  query: string,
+): Satellite[] => {
+  if (query.trim() === '') return satellites;
+  // Catalogue numbers are often written with leading zeros.
+  const words = query
+    .trim()
+    .replace(/^0+(?=\d+$)/, '')
+    .split(/\s+/)
+    .map(fold)
+    .filter(Boolean);
+  const [first, ...others] = words;
+  if (first === undefined) return [];
+  const beginning = `|${words.join('')}`;
+  const whole = `${beginning}|`;
+  const ranks: [Satellite[], Satellite[], Satellite[]] = [[], [], []];
+  const index = indexOf(satellites);
+  for (let at = 0; at < index.length; at++) {
+    const keys = index[at]!;
+    if (
+      !keys.includes(first) ||
+      (others.length > 0 && !others.every((word) => keys.includes(word)))
+    )
+      continue;
+    ranks[!keys.includes(beginning) ? 2 : keys.includes(whole) ? 0 : 1].push(
+      satellites[at]!,
+    );
+  }
+  return ranks[0].concat(ranks[1], ranks[2]);
+};
+
+/** The categories that are not empty, in their usual order. */
+export const groupByCategory = (
+  satellites: Satellite[],
+): Map<Category, Satellite[]> => {
+  const groups = new Map<Category, Satellite[]>(
+    CATEGORIES.map((category) => [category, []]),
+  );
+  for (const satellite of satellites)
+    groups.get(satellite.category)!.push(satellite);
+  return new Map([...groups].filter(([, members]) => members.length > 0));
+};
