@@ -53,3 +53,12 @@ export const useSettingsStore = createPersistedStore({
   version: 1,
   schema,
 });
+
+/** Why these settings cannot stand together, if so. */
+export const settingConflict = ({
+  headsUpMinutes,
+  goOutsideMinutes,
+}: Settings): string | undefined =>
+  headsUpMinutes > goOutsideMinutes
+    ? undefined
+    : 'The heads-up must come before the "go outside" alert.';

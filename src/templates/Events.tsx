@@ -1,7 +1,52 @@
-import { Screen } from '@/components/Screen';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 
-export const Events = () => (
-  <Screen isTab title="Events">
-    {null}
-  </Screen>
-);
+import { HOUR_MS, MINUTE_MS } from '@/astro/constants';
+import { upcomingSkyEvents } from '@/astro/sky-events';
+import { EventRow } from '@/components/events/EventRow';
+import { Screen } from '@/components/Screen';
+import { Txt } from '@/components/Txt';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+
+const DAYS_AHEAD = 731;
+
+export const Events = () => {
+  const format = useFormat();
+  const nowMs = useNow(MINUTE_MS);
+  const hourMs = nowMs - (nowMs % HOUR_MS);
+  const events = useMemo(() => upcomingSkyEvents(hourMs, DAYS_AHEAD), [hourMs]);
+  const monthOf = (index: number): string | undefined =>
+    events[index] && format.pattern(events[index].peakTime, 'MMMM yyyy');
+
+  return (
+    <Screen
+      isTab
+      title="Events"
+      subtitle={`The next two years, in ${format.zone(nowMs).replace(/ \(.*/, '')}`}
+      layout="list"
+    >
+      <FlashList
+        data={events}
+        tabIndex={0}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        renderItem={({ item, index }) => (
+          <>
+            {monthOf(index) !== monthOf(index - 1) && (
+              <Txt
+                variant="heading"
+                role="heading"
+                aria-level={2}
+                className="py-2"
+              >
+                {monthOf(index)}
+              </Txt>
+            )}
+            <EventRow event={item} nowMs={nowMs} />
+          </>
+        )}
+      />
+    </Screen>
+  );
+};
