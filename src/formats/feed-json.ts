@@ -1,0 +1,95 @@
+// What the JSON feeds have in common: the reply, its rows and their fields.
+import { z } from 'zod';
+
+import { toIso } from '@/astro/time';
+
+export const readJson = (text: string): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new Error(
+      /^\s*</.test(text)
+        ? 'The reply is a web page, not data.'
+        : 'The reply is not JSON, or it was cut off.',
+    );
+  }
+};
+
+/** An ISO time in UTC. A time with no zone is UTC, and a space may stand for the T. */
+export const utcTime = z
+  .string()
+  .transform((text) => text.trim().replace(' ', 'T'))
+  .pipe(z.iso.datetime({ local: true, offset: true }))
+  .transform((text) => Date.parse(/Z|[+-]\d\d:\d\d$/.test(text) ? text : `${text}Z`))
+  .pipe(z.number().min(Date.UTC(1957, 0)).max(Date.UTC(2200, 0)))
+  .transform(toIso);
+
+/** Quoted or not. Null and blank are missing, never 0. */
+export const numberBetween = (min: number, max: number) =>
+  z
+    .union([z.number(), z.string().trim().min(1).transform(Number)])
+    .pipe(z.number().min(min).max(max));
+
+/** Not blank, and cut to a length that the cache can hold. */
+export const words = (maxLength = 200) =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .transform((text) =>
+      text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text,
+    );
+
+/** A field that a row can do without. */
+export const ifUsable = <Value>(schema: z.ZodType<Value>) =>
+  schema.optional().catch(undefined);
+
+const table = z.tuple([z.array(z.string())], z.array(z.unknown()));
+
+const rowsIn = (json: unknown, key?: string): unknown => {
+  const columns = table.safeParse(json).data;
+  if (!columns)
+    return key && !Array.isArray(json)
+      ? (json as Record<string, unknown> | null)?.[key]
+      : json;
+  const [header, ...rows] = columns;
+  return rows.map((row) =>
+    Object.fromEntries(header.map((name, at) => [name, row[at]])),
+  );
+};
+
+interface RowLayout<Row> {
+  /** What the rows are, as in "launches". */
+  what: string;
+  /** Where the list is, when the reply is an object. */
+  key?: string;
+  row: z.ZodType<Row>;
+}
+
+/**
+ * The usable rows of a list of objects, or of a table under a header row.
+ * Throws if there is none, so that such a reply never replaces a cache.
+ */
+export const readRows = <Row>(
+  json: unknown,
+  { what, key, row }: RowLayout<Row>,
+): { rows: Row[]; skipped: number } => {
+  const listed = rowsIn(json, key);
+  if (!Array.isArray(listed))
+    throw new Error(`The reply is JSON, but not a list of ${what}.`);
+  if (listed.length === 0) throw new Error(`The reply lists no ${what}.`);
+  const rows = listed.flatMap((each) => row.safeParse(each).data ?? []);
+  if (rows.length === 0)
+    throw new Error(`The reply is a list, but holds no usable ${what}.`);
+  return { rows, skipped: listed.length - rows.length };
+};
+
+/** The last row for each key. */
+export const distinctBy = <Row>(
+  rows: Row[],
+  keyOf: (row: Row) => string,
+): Row[] => [...new Map(rows.map((row) => [keyOf(row), row])).values()];
+
+/** For times from `utcTime`, whose text sorts as they do. */
+export const earliestFirst = (a: string, b: string): number =>
+  a < b ? -1 : Number(a > b);
