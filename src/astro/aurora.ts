@@ -38,14 +38,25 @@ const EDGE_DEG_PER_KP = 2;
 const HIGH_GAP_DEG = 2;
 const MODERATE_GAP_DEG = 5;
 
-export const auroraOutlook = (kp: number, geomagneticLatDeg: number): AuroraOutlook => {
+export const auroraOutlook = (
+  kp: number,
+  geomagneticLatDeg: number,
+): AuroraOutlook => {
   const ovalEdgeDeg = QUIET_EDGE_DEG - EDGE_DEG_PER_KP * kp;
   const gapDeg = ovalEdgeDeg - Math.abs(geomagneticLatDeg);
   return {
-    chance: gapDeg <= HIGH_GAP_DEG ? 'high' : gapDeg <= MODERATE_GAP_DEG ? 'moderate' : 'low',
+    chance:
+      gapDeg <= HIGH_GAP_DEG
+        ? 'high'
+        : gapDeg <= MODERATE_GAP_DEG
+          ? 'moderate'
+          : 'low',
     geomagneticLatDeg,
     ovalEdgeDeg,
-    kpForHighChance: Math.max(0, kp + (gapDeg - HIGH_GAP_DEG) / EDGE_DEG_PER_KP),
+    kpForHighChance: Math.max(
+      0,
+      kp + (gapDeg - HIGH_GAP_DEG) / EDGE_DEG_PER_KP,
+    ),
   };
 };
 

@@ -22,7 +22,10 @@ const listedPerson = z.object({
   iss: ifUsable(z.boolean()),
   position: ifUsable(words()),
   agency: ifUsable(
-    z.union([words(), z.object({ abbrev: words() }).transform(({ abbrev }) => abbrev)]),
+    z.union([
+      words(),
+      z.object({ abbrev: words() }).transform(({ abbrev }) => abbrev),
+    ]),
   ),
   type: ifUsable(z.object({ name: z.string() })),
   in_space: ifUsable(z.boolean()),
@@ -52,9 +55,13 @@ export const readCrew = (text: string): CrewMember[] => {
   const members = rows.map((person) => ({
     name: person.name,
     craft: craftOf(person),
-    detail: [person.position, person.agency].filter(Boolean).join(' · ') || undefined,
+    detail:
+      [person.position, person.agency].filter(Boolean).join(' · ') || undefined,
   }));
-  return distinctBy(members, ({ name, craft }) => `${craft}\n${name}`).slice(0, MAX_PEOPLE);
+  return distinctBy(members, ({ name, craft }) => `${craft}\n${name}`).slice(
+    0,
+    MAX_PEOPLE,
+  );
 };
 
 const STATIONS = ['ISS', 'Tiangong'];
@@ -64,5 +71,8 @@ export const groupByCraft = (
   crew: CrewMember[],
 ): { craft: string; members: CrewMember[] }[] =>
   [...new Set([...STATIONS, ...crew.map(({ craft }) => craft)])]
-    .map((craft) => ({ craft, members: crew.filter((member) => member.craft === craft) }))
+    .map((craft) => ({
+      craft,
+      members: crew.filter((member) => member.craft === craft),
+    }))
     .filter(({ members }) => members.length > 0);

@@ -20,7 +20,9 @@ export const utcTime = z
   .string()
   .transform((text) => text.trim().replace(' ', 'T'))
   .pipe(z.iso.datetime({ local: true, offset: true }))
-  .transform((text) => Date.parse(/Z|[+-]\d\d:\d\d$/.test(text) ? text : `${text}Z`))
+  .transform((text) =>
+    Date.parse(/Z|[+-]\d\d:\d\d$/.test(text) ? text : `${text}Z`),
+  )
   .pipe(z.number().min(Date.UTC(1957, 0)).max(Date.UTC(2200, 0)))
   .transform(toIso);
 

@@ -1,7 +1,15 @@
 // The planetary K index in SWPC's present and earlier layouts, or as the app's own record.
 import { z } from 'zod';
 
-import { distinctBy, earliestFirst, ifUsable, numberBetween, readJson, readRows, utcTime } from './feed-json';
+import {
+  distinctBy,
+  earliestFirst,
+  ifUsable,
+  numberBetween,
+  readJson,
+  readRows,
+  utcTime,
+} from './feed-json';
 
 const MAX_FORECAST_ROWS = 240;
 
@@ -52,7 +60,10 @@ export const readKp = (text: string, receivedAt: string): KpReport => {
   const json = readJson(text);
   const own = ownRecord.safeParse(json).data;
   if (own)
-    return report([{ time: own.fetchedAt ?? receivedAt, kp: own.kpNow }], own.kpForecast);
+    return report(
+      [{ time: own.fetchedAt ?? receivedAt, kp: own.kpNow }],
+      own.kpForecast,
+    );
   const { rows } = readRows(json, { what: 'Kp values', row: swpcRow });
   return report(
     rows.filter(({ isMeasured }) => isMeasured),

@@ -1,7 +1,16 @@
 // Launch Library 2.2.0 and 2.3.0 in any mode, or a list of the app's own records.
 import { z } from 'zod';
 
-import { distinctBy, earliestFirst, ifUsable, numberBetween, readJson, readRows, utcTime, words } from './feed-json';
+import {
+  distinctBy,
+  earliestFirst,
+  ifUsable,
+  numberBetween,
+  readJson,
+  readRows,
+  utcTime,
+  words,
+} from './feed-json';
 
 const MAX_LAUNCHES = 200;
 const MAX_DESCRIPTION_LENGTH = 3000;
@@ -46,7 +55,10 @@ export type Launch = z.infer<typeof launchSchema>;
 
 /** List mode gives a plain name where the other modes give an object. */
 const named = ifUsable(
-  z.union([z.string(), z.object({ name: z.string() }).transform(({ name }) => name)]),
+  z.union([
+    z.string(),
+    z.object({ name: z.string() }).transform(({ name }) => name),
+  ]),
 );
 
 const coded = ifUsable(
@@ -65,31 +77,37 @@ const libraryLaunch = z
     launch_service_provider: named,
     mission: ifUsable(z.looseObject({})),
     pad: ifUsable(
-      z.preprocess((pad) => (typeof pad === 'string' ? { name: pad } : pad), libraryPad),
+      z.preprocess(
+        (pad) => (typeof pad === 'string' ? { name: pad } : pad),
+        libraryPad,
+      ),
     ),
   })
-  .transform(({ status: code, net_precision: precision, pad, ...row }): unknown => {
-    const [, status = 'tbd'] =
-      STATUSES.find(([abbrev]) => abbrev === code?.abbrev?.toLowerCase()) ??
-      STATUSES[(code?.id ?? 0) - 1] ??
-      [];
-    const isOnEarth = (pad?.location?.celestial_body ?? 'Earth') === 'Earth';
-    return {
-      id: row.id,
-      name: row.name,
-      netTime: row.net,
-      // An undetermined launch carries a placeholder time.
-      precision:
-        PRECISIONS[precision?.id ?? -1] ?? (status === 'tbd' ? 'day' : 'minute'),
-      windowEnd: row.window_end,
-      status,
-      provider: row.launch_service_provider ?? row.lsp_name,
-      padName: pad?.name,
-      siteName: pad?.location?.name ?? row.location,
-      ...(isOnEarth && { padLat: pad?.latitude, padLon: pad?.longitude }),
-      description: row.mission?.description,
-    };
-  })
+  .transform(
+    ({ status: code, net_precision: precision, pad, ...row }): unknown => {
+      const [, status = 'tbd'] =
+        STATUSES.find(([abbrev]) => abbrev === code?.abbrev?.toLowerCase()) ??
+        STATUSES[(code?.id ?? 0) - 1] ??
+        [];
+      const isOnEarth = (pad?.location?.celestial_body ?? 'Earth') === 'Earth';
+      return {
+        id: row.id,
+        name: row.name,
+        netTime: row.net,
+        // An undetermined launch carries a placeholder time.
+        precision:
+          PRECISIONS[precision?.id ?? -1] ??
+          (status === 'tbd' ? 'day' : 'minute'),
+        windowEnd: row.window_end,
+        status,
+        provider: row.launch_service_provider ?? row.lsp_name,
+        padName: pad?.name,
+        siteName: pad?.location?.name ?? row.location,
+        ...(isOnEarth && { padLat: pad?.latitude, padLon: pad?.longitude }),
+        description: row.mission?.description,
+      };
+    },
+  )
   .pipe(launchSchema);
 
 /** Earliest first. Throws a sentence if the text holds no launch. */

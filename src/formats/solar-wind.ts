@@ -3,7 +3,13 @@ import { z } from 'zod';
 
 import { DAY_MS, MINUTE_MS } from '@/astro/constants';
 
-import { earliestFirst, numberBetween, readJson, readRows, utcTime } from './feed-json';
+import {
+  earliestFirst,
+  numberBetween,
+  readJson,
+  readRows,
+  utcTime,
+} from './feed-json';
 
 const STEP_MS = 5 * MINUTE_MS;
 
@@ -34,7 +40,10 @@ const swpcRow = z
  * report; the others stand in only while the active one is silent. Throws a sentence if there is none.
  */
 export const readSolarWind = (text: string): WindReading[] => {
-  const { rows } = readRows(readJson(text), { what: 'solar-wind speeds', row: swpcRow });
+  const { rows } = readRows(readJson(text), {
+    what: 'solar-wind speeds',
+    row: swpcRow,
+  });
   rows.sort((a, b) => earliestFirst(a.time, b.time));
   const startMs = Date.parse(rows.at(-1)!.time) - DAY_MS;
   const steps = new Map<number, (typeof rows)[number]>();

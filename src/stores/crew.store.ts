@@ -9,5 +9,7 @@ export const useCrewStore = createPersistedStore({
   title: 'The list of crews',
   version: 1,
   isCache: true,
-  schema: z.object({ crew: z.array(crewMemberSchema).default([]) }),
+  schema: z.object({
+    crew: z.array(crewMemberSchema).nullable().default(null),
+  }),
 });

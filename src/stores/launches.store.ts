@@ -9,7 +9,9 @@ export const useLaunchesStore = createPersistedStore({
   title: 'The list of launches',
   version: 1,
   isCache: true,
-  schema: z.object({ launches: z.array(launchSchema).default([]) }),
+  schema: z.object({
+    launches: z.array(launchSchema).nullable().default(null),
+  }),
 });
 
 /** The launches whose Lock Screen countdown is on. Apart from the cache, so that it outlives it. */

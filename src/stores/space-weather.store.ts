@@ -11,8 +11,8 @@ export const useSpaceWeatherStore = createPersistedStore({
   version: 1,
   isCache: true,
   schema: z.object({
-    kp: kpReportSchema.default({ measured: null, forecast: [] }),
-    wind: z.array(windReadingSchema).default([]),
+    kp: kpReportSchema.nullable().default(null),
+    wind: z.array(windReadingSchema).nullable().default(null),
   }),
 });
 

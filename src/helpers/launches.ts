@@ -1,0 +1,105 @@
+// A launch's state and time in words.
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/astro/constants';
+import type { Launch } from '@/formats/launches';
+
+import type { ColorName } from './theme';
+import type { TimeFormat } from './times';
+import { formatAgo, timeFormat } from './times';
+
+export const LAUNCH_STATUSES: Record<
+  Launch['status'],
+  { label: string; dot: ColorName }
+> = {
+  go: { label: 'Go', dot: 'accent' },
+  tbc: { label: 'To be confirmed', dot: 'muted' },
+  tbd: { label: 'To be determined', dot: 'muted' },
+  hold: { label: 'Hold', dot: 'warning' },
+  inFlight: { label: 'In flight', dot: 'sunlit' },
+  deployed: { label: 'Payload deployed', dot: 'accent' },
+  success: { label: 'Success', dot: 'accent' },
+  partialFailure: { label: 'Partial failure', dot: 'warning' },
+  failure: { label: 'Failure', dot: 'danger' },
+};
+
+const ENDED: Launch['status'][] = [
+  'deployed',
+  'success',
+  'partialFailure',
+  'failure',
+];
+
+/** How long after its time a launch with no result still counts as upcoming. */
+const GRACE_MS = 3 * HOUR_MS;
+
+/** How far each kind of period can reach past the placeholder time inside it. */
+const PERIODS = {
+  day: { pattern: 'EEE d MMM yyyy', days: 1 },
+  week: { pattern: "'Week of' d MMM yyyy", days: 7 },
+  month: { pattern: 'MMMM yyyy', days: 31 },
+  quarter: { pattern: 'QQQ yyyy', days: 92 },
+  half: { pattern: "'half of' yyyy", days: 184 },
+  year: { pattern: 'yyyy', days: 366 },
+  decade: { pattern: 'yyyy', days: 3653 },
+};
+
+const periodOf = ({ precision }: Launch) =>
+  precision === 'minute' || precision === 'hour' ? null : PERIODS[precision];
+
+/** Whether the time of day is known, so that a countdown or a calendar entry makes sense. */
+export const hasLaunchTime = (launch: Launch): boolean => !periodOf(launch);
+
+export const isLaunchOver = (launch: Launch, nowMs: number): boolean =>
+  ENDED.includes(launch.status) ||
+  nowMs - Date.parse(launch.netTime) >
+    GRACE_MS + (periodOf(launch)?.days ?? 0) * DAY_MS;
+
+/** "Tue 21 Jul, 22:15" in the user's zone, or a period such as "July 2026". */
+export const formatLaunchTime = (
+  launch: Launch,
+  format: TimeFormat,
+): string => {
+  const { netTime, precision } = launch;
+  const period = periodOf(launch);
+  if (!period)
+    return `${format.dayTime(netTime)}${precision === 'hour' ? ' or so' : ''}`;
+  // The placeholder is midnight UTC, which another zone could move into the wrong month.
+  const text = timeFormat('UTC').pattern(netTime, period.pattern);
+  if (precision === 'half')
+    return `${new Date(netTime).getUTCMonth() < 6 ? 'First' : 'Second'} ${text}`;
+  return precision === 'decade' ? `${text.slice(0, 3)}0s` : text;
+};
+
+const clock = (ms: number): string => {
+  const digits = [
+    (ms % DAY_MS) / HOUR_MS,
+    (ms % HOUR_MS) / MINUTE_MS,
+    (ms % MINUTE_MS) / SECOND_MS,
+  ]
+    .map((count) => String(Math.floor(count)).padStart(2, '0'))
+    .join(':');
+  return ms < DAY_MS ? digits : `${Math.floor(ms / DAY_MS)} d ${digits}`;
+};
+
+/** "T− 2 d 04:12:09", or words where a clock would mislead. Null when only a period is known. */
+export const formatCountdown = (
+  launch: Launch,
+  nowMs: number,
+): string | null => {
+  if (!hasLaunchTime(launch)) return null;
+  const leftMs =
+    Math.ceil((Date.parse(launch.netTime) - nowMs) / SECOND_MS) * SECOND_MS;
+  if (ENDED.includes(launch.status)) return `Flew ${formatAgo(-leftMs)}`;
+  if (launch.status === 'hold') return 'Countdown held';
+  if (leftMs >= 0) return `T− ${clock(leftMs)}`;
+  return launch.status === 'inFlight' && -leftMs <= GRACE_MS
+    ? `T+ ${clock(-leftMs)}`
+    : 'Awaiting news';
+};
+
+/** "Rocket | Mission" in two parts. A name with no bar is all mission. */
+export const splitLaunchName = (
+  name: string,
+): { mission: string; rocket?: string } => {
+  const [, rocket, mission = name] = /^(.+?) \| (.+)$/.exec(name) ?? [];
+  return { mission, rocket };
+};

@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+
+import { feedStatus } from '@/actions/feed';
+import type { LiveFeed } from '@/actions/live-feed';
+import { MINUTE_MS } from '@/astro/constants';
+import { useFeedsStore } from '@/stores/feeds.store';
+import { useSourcesStore } from '@/stores/sources.store';
+
+import { useIsOnScreen } from './useIsOnScreen';
+import { useNow } from './useNow';
+
+/** A feed's cache, or its sample, as it changes. `nowMs` is renewed each minute. */
+export const useLiveData = <Data>(feed: LiveFeed<Data>) => {
+  const nowMs = useNow(MINUTE_MS);
+  const isSample = useSourcesStore(() => !feed.url());
+  const cached = useSyncExternalStore(feed.subscribe, feed.cached);
+  const hasFailed = useFeedsStore((state) =>
+    Boolean(feedStatus(feed, state)?.error),
+  );
+  const data = useMemo(
+    () => (isSample ? feed.sample(nowMs) : cached),
+    [feed, isSample, nowMs, cached],
+  );
+  return { data, isSample, hasFailed, nowMs };
+};
+
+/** Calls one of the `get` actions when the screen shows and each minute after. It downloads only what is due. */
+export const useKeepFresh = (get: () => Promise<unknown>): void => {
+  const isOnScreen = useIsOnScreen();
+  useEffect(() => {
+    if (!isOnScreen) return undefined;
+    void get();
+    const timer = setInterval(() => void get(), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [get, isOnScreen]);
+};
