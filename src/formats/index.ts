@@ -1,0 +1,2 @@
+export { readElements } from './elements/read';
+export type { ElementsReading, Problem } from './elements/reading';
