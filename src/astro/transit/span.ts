@@ -1,0 +1,55 @@
+import { DEG_PER_RAD } from '../constants';
+import type { Category, Satellite } from '../types';
+
+export interface SatelliteSpan {
+  /** The longest dimension, solar arrays included. */
+  metres: number;
+  estimated: boolean;
+}
+
+/** Published sizes, by catalogue number. */
+const KNOWN_SPAN_M: Record<number, number> = {
+  20580: 13.2, // Hubble
+  25544: 109, // ISS
+  27386: 26, // Envisat
+  48274: 55, // Tiangong
+};
+
+const TYPICAL_SPAN_M: Record<Category, number> = {
+  station: 8,
+  starlink: 9,
+  weather: 8,
+  navigation: 14,
+  science: 6,
+  bright: 8,
+  other: 3,
+};
+
+/** Starlinks from this catalogue number on are mostly the larger second generation. */
+const FIRST_STARLINK_V2 = 55_695;
+const STARLINK_V2_SPAN_M = 30;
+/** The span of a body about three times as long as it is wide, from the square root of its area. */
+const SPAN_PER_ROOT_AREA = 2.5;
+
+export const spanOf = ({
+  noradId,
+  category,
+  radarCrossSectionM2,
+}: Pick<
+  Satellite,
+  'noradId' | 'category' | 'radarCrossSectionM2'
+>): SatelliteSpan => {
+  const known = KNOWN_SPAN_M[noradId];
+  if (known) return { metres: known, estimated: false };
+  if (category === 'starlink' && noradId >= FIRST_STARLINK_V2)
+    return { metres: STARLINK_V2_SPAN_M, estimated: true };
+  return {
+    metres: radarCrossSectionM2
+      ? SPAN_PER_ROOT_AREA * Math.sqrt(radarCrossSectionM2)
+      : TYPICAL_SPAN_M[category],
+    estimated: true,
+  };
+};
+
+export const apparentSizeArcsec = (spanM: number, rangeKm: number): number =>
+  (spanM / 1000 / rangeKm) * DEG_PER_RAD * 3600;
