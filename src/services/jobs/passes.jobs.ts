@@ -1,1 +1,4 @@
-export {};
+export {
+  upcomingPasses,
+  eachVisiblePass as visiblePasses,
+} from '@/astro/pass-search';
