@@ -53,7 +53,9 @@ export const stateAt = (
   ms: number,
 ): OrbitState | null => {
   const state = sgp4(satrec, (ms - epochMs) / MINUTE_MS);
-  return state && !checkForDecay(satrec) && Number.isFinite(state.position.x)
+  if (!state || checkForDecay(satrec)) return null;
+  // Long after re-entry the formulas can put a tiny mean orbit back in the sky. `am` is in Earth radii.
+  return state.meanElements.am >= 1 && Number.isFinite(state.position.x)
     ? state
     : null;
 };
