@@ -18,7 +18,7 @@ interface Features<Coordinates> {
   }[];
 }
 
-const FAINTEST_NAMED = 3.5;
+const FAINTEST_NAMED = 2.5;
 
 const source = npmSource('d3-celestial@0.7.35');
 const read = <Data>(file: string): Data =>

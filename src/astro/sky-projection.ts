@@ -54,7 +54,7 @@ export const domeCamera = (
   setBack: 1,
 });
 
-/** A lens whose field of view spans the longer side of the window. */
+/** A lens whose 4:3 picture, `fieldDeg` along its longer side, is cropped to fill the window. */
 export const lensCamera = (
   axes: ViewAxes,
   width: number,
@@ -63,7 +63,9 @@ export const lensCamera = (
 ): SkyCamera => ({
   ...axes,
   centre: { x: width / 2, y: height / 2 },
-  focalPx: Math.max(width, height) / 2 / Math.tan((fieldDeg / 2) * RAD_PER_DEG),
+  focalPx:
+    Math.max(width, height, (Math.min(width, height) * 4) / 3) /
+    (2 * Math.tan((fieldDeg / 2) * RAD_PER_DEG)),
   setBack: 0,
 });
 

@@ -15,7 +15,7 @@ export interface Star {
   magnitude: number;
   /** '#rrggbb' */
   color: string;
-  /** For the stars of magnitude 3.5 and brighter. */
+  /** For the stars of magnitude 2.5 and brighter. */
   name?: string;
 }
 

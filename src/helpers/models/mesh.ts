@@ -1,0 +1,122 @@
+// Turns a model into triangles on the screen, far to near.
+import { RAD_PER_DEG } from '@/astro/constants';
+import type { ScreenPoint, ViewAxes } from '@/astro/sky-projection';
+import type { Vector3 } from '@/astro/vector';
+import { add, norm, scale, subtract } from '@/astro/vector';
+
+import { materialShift } from './materials';
+import type { Partition } from './partition';
+import { partition } from './partition';
+import type { Face, Solid } from './solids';
+import type { ModelName } from './spacecraft';
+import { MODELS } from './spacecraft';
+
+export interface Pose {
+  yawDeg: number;
+  pitchDeg: number;
+}
+
+export interface Mesh {
+  root: Partition;
+  middle: Vector3;
+  radius: number;
+}
+
+/** In units of the model's radius, with y down. The points are reused by the next call. */
+export interface Triangles {
+  positions: ScreenPoint[];
+  /** What MATERIAL_SHADER reads. */
+  surfaces: ScreenPoint[];
+  indices: number[];
+}
+
+/** The camera's distance, in radii. */
+export const EYE_RADII = 4;
+/** Leans normals towards the camera's position, which spreads a sheen over flat panels. */
+const SHEEN = 0.22;
+
+export const axesOf = ({ yawDeg, pitchDeg }: Pose): ViewAxes => {
+  const cosYaw = Math.cos(yawDeg * RAD_PER_DEG);
+  const sinYaw = Math.sin(yawDeg * RAD_PER_DEG);
+  const cos = Math.cos(pitchDeg * RAD_PER_DEG);
+  const sin = Math.sin(pitchDeg * RAD_PER_DEG);
+  return {
+    right: { x: cosYaw, y: 0, z: sinYaw },
+    up: { x: sin * sinYaw, y: cos, z: -sin * cosYaw },
+    forward: { x: cos * sinYaw, y: -sin, z: -cos * cosYaw },
+  };
+};
+
+export const pointsOf = ({ faces }: Solid): Vector3[] =>
+  faces.flatMap(({ corners }) => corners.map(({ at }) => at));
+
+const meshes = new Map<ModelName, Mesh>();
+
+export const meshOf = (name: ModelName): Mesh => {
+  if (!meshes.has(name)) {
+    const solids = MODELS[name].build();
+    const points = solids.flatMap(pointsOf);
+    const halfway = (axis: keyof Vector3): number => {
+      const values = points.map((point) => point[axis]);
+      return (Math.min(...values) + Math.max(...values)) / 2;
+    };
+    const middle = { x: halfway('x'), y: halfway('y'), z: halfway('z') };
+    const radius = Math.max(...points.map((at) => norm(subtract(at, middle))));
+    meshes.set(name, { root: partition(solids), middle, radius });
+  }
+  return meshes.get(name)!;
+};
+
+const positions: ScreenPoint[] = [];
+const surfaces: ScreenPoint[] = [];
+
+export const triangulate = (
+  { root, middle, radius }: Mesh,
+  pose: Pose,
+): Triangles => {
+  const { right, up, forward } = axesOf(pose);
+  const eye = add(middle, scale(forward, -EYE_RADII * radius));
+  const indices: number[] = [];
+  let count = 0;
+
+  const faces = ({ normal, offset }: Face['plane']): boolean =>
+    eye.x * normal.x + eye.y * normal.y + eye.z * normal.z > offset;
+
+  const emit = ({ corners, plane, material }: Face): void => {
+    if (!faces(plane)) return;
+    const shift = materialShift(material);
+    for (let index = 0; index < corners.length; index++, count++) {
+      const { at, normal } = corners[index]!;
+      const x = at.x - eye.x;
+      const y = at.y - eye.y;
+      const z = at.z - eye.z;
+      const zoom = EYE_RADII / (x * forward.x + y * forward.y + z * forward.z);
+      const across = zoom * (x * right.x + z * right.z);
+      const along = zoom * (x * up.x + y * up.y + z * up.z);
+      const position = (positions[count] ??= { x: 0, y: 0 });
+      position.x = across;
+      position.y = -along;
+      const surface = (surfaces[count] ??= { x: 0, y: 0 });
+      surface.x =
+        shift + normal.x * right.x + normal.z * right.z + SHEEN * across;
+      surface.y =
+        normal.x * up.x + normal.y * up.y + normal.z * up.z + SHEEN * along;
+      if (index > 1) indices.push(count - index, count - 1, count);
+    }
+  };
+
+  const walk = (node?: Partition): void => {
+    if (!node) return;
+    const isInFront = node.plane && faces(node.plane);
+    walk(isInFront ? node.back : node.front);
+    node.faces.forEach(emit);
+    walk(isInFront ? node.front : node.back);
+  };
+
+  walk(root);
+  return {
+    positions: positions.slice(0, count),
+    surfaces: surfaces.slice(0, count),
+    indices,
+  };
+};
