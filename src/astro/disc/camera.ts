@@ -9,8 +9,7 @@ export interface Camera {
 }
 
 interface Subject {
-  /** Null when the satellite's size is unknown. */
-  sizeArcsec: number | null;
+  sizeArcsec: number;
   speedArcminS: number;
   discRadiusArcmin: number;
   durationS: number;
@@ -18,16 +17,13 @@ interface Subject {
 
 export interface CameraFigures {
   arcsecPerPixel: number;
-  satellitePixels: number | null;
+  satellitePixels: number;
   discPixels: number;
   /** Whole frames that are sure to fall between entry and exit. */
   frames: number;
   /** The exposure in which the satellite moves by one pixel. */
   longestExposureS: number;
 }
-
-export const apparentSizeArcsec = (spanM: number, rangeKm: number): number =>
-  (spanM / 1000 / rangeKm) * ARCSEC_PER_RAD;
 
 export const cameraFigures = (
   { focalLengthMm, pixelUm, framesPerS }: Camera,
@@ -36,7 +32,7 @@ export const cameraFigures = (
   const arcsecPerPixel = (pixelUm / 1000 / focalLengthMm) * ARCSEC_PER_RAD;
   return {
     arcsecPerPixel,
-    satellitePixels: sizeArcsec === null ? null : sizeArcsec / arcsecPerPixel,
+    satellitePixels: sizeArcsec / arcsecPerPixel,
     discPixels: (120 * discRadiusArcmin) / arcsecPerPixel,
     frames: Math.floor(durationS * framesPerS),
     longestExposureS: arcsecPerPixel / (60 * speedArcminS),
