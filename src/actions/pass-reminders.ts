@@ -18,7 +18,7 @@ import {
 } from './reminder-schedule';
 
 /** Whether a reminder is for this pass, whose id changes as its predicted time does. */
-export const remindsOf = (
+const remindsOf = (
   { pass: reminded }: ReminderSubject,
   satellite: Satellite,
   pass: PredictedPass,

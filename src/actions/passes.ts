@@ -17,7 +17,7 @@ export const passRoute = (pass: PredictedPass, site?: Observer): string => {
   if (!site) return `/pass/${pass.id}`;
   const key = now().toString(36);
   usePassSiteStore.setState(({ sites }) => ({
-    sites: { ...sites, [key]: site },
+    sites: new Map(sites).set(key, site),
   }));
   return `/pass/${pass.id}?site=${key}`;
 };

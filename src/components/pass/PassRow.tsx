@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { timeZoneFor } from '@/actions/format';
 import { passRoute } from '@/actions/passes';
 import type { Observer } from '@/astro/types';
 import type { PredictedPass } from '@/astro/visibility';
@@ -12,8 +11,7 @@ import {
   HIDDEN_BECAUSE,
   watchedPart,
 } from '@/helpers/pass-text';
-import { timeFormat } from '@/helpers/times';
-import { useFormat } from '@/hooks/useFormat';
+import { useSiteFormat } from '@/hooks/useSiteFormat';
 
 import { Icon } from '../Icon';
 import { Txt } from '../Txt';
@@ -29,10 +27,7 @@ interface PassRowProps {
 }
 
 const Row = ({ pass, title, note, site }: PassRowProps) => {
-  const ownFormat = useFormat();
-  const format = site
-    ? timeFormat(timeZoneFor({ ...site, source: 'manual' }))
-    : ownFormat;
+  const format = useSiteFormat(site);
   const { time } = watchedPart(pass).rise;
   const status = pass.hiddenBy ? HIDDEN_BECAUSE[pass.hiddenBy] : 'Visible';
   return (

@@ -1,0 +1,1 @@
+export { PassDetail as default } from '@/templates/PassDetail';

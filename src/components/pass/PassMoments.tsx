@@ -1,0 +1,89 @@
+import { View } from 'react-native';
+
+import type { PassPoint } from '@/astro/passes';
+import type { Obstacle, PredictedPass } from '@/astro/visibility';
+import { formatBearing, formatDegrees } from '@/helpers/figures';
+import type { TimeFormat } from '@/helpers/times';
+
+import { Card } from '../Card';
+import { Txt } from '../Txt';
+
+const APPEARS: Record<Obstacle, string> = {
+  low: 'Appears',
+  daylight: 'Appears at dusk',
+  shadow: 'Leaves shadow',
+  faint: 'Brightens',
+};
+
+const FADES: Record<Obstacle, string> = {
+  low: 'Sinks low',
+  daylight: 'Fades at dawn',
+  shadow: 'Enters shadow',
+  faint: 'Fades',
+};
+
+interface Moment extends PassPoint {
+  label: string;
+  isEdge?: boolean;
+}
+
+const momentsOf = ({ rise, peak, set, visiblePart }: PredictedPass) => {
+  const { start, end } = visiblePart ?? {};
+  const moments: (Moment | undefined)[] = [
+    { ...rise, label: 'Rise' },
+    start && { ...start, label: APPEARS[start.obstacle], isEdge: true },
+    { ...peak, label: 'Peak' },
+    end && { ...end, label: FADES[end.obstacle], isEdge: true },
+    { ...set, label: 'Set' },
+  ];
+  return moments
+    .filter((moment) => moment !== undefined)
+    .sort((a, b) => Date.parse(a.time) - Date.parse(b.time));
+};
+
+interface PassMomentsProps {
+  pass: PredictedPass;
+  format: TimeFormat;
+}
+
+/** Rise, peak and set, with the two ends of the visible part in their places between them. */
+export const PassMoments = ({ pass, format }: PassMomentsProps) => {
+  const firstDay = format.day(pass.rise.time);
+  return (
+    <Card>
+      <View aria-hidden className="flex-row gap-2">
+        <Txt variant="caption" className="flex-[5]">
+          Time
+        </Txt>
+        <Txt variant="caption" className="flex-[4] text-right">
+          Azimuth
+        </Txt>
+        <Txt variant="caption" className="flex-[3] text-right">
+          Elevation
+        </Txt>
+      </View>
+      {momentsOf(pass).map(({ label, time, azDeg, elDeg, isEdge }) => (
+        <View
+          key={label}
+          accessible
+          testID={`moment-${label}`}
+          className="flex-row items-end gap-2"
+        >
+          <View className="flex-[5]">
+            <Txt variant="label" tone={isEdge ? 'accent' : 'muted'}>
+              {label}
+              {format.day(time) !== firstDay && `, ${format.day(time)}`}
+            </Txt>
+            <Txt variant="value">{format.seconds(time)}</Txt>
+          </View>
+          <Txt variant="value" className="flex-[4] text-right">
+            {formatBearing(azDeg)}
+          </Txt>
+          <Txt variant="value" className="flex-[3] text-right">
+            {formatDegrees(elDeg, label === 'Peak' ? 1 : 0)}
+          </Txt>
+        </View>
+      ))}
+    </Card>
+  );
+};

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { moonPhaseName } from '@/astro/moon-phase';
+import type { Night } from '@/astro/night-window';
+import { lengthMs } from '@/astro/night-window';
+import type { Observer } from '@/astro/types';
+import { formatShare, toMinute } from '@/helpers/night-text';
+import { useFormat } from '@/hooks/useFormat';
+
+import { Card } from '../Card';
+import { Figure } from '../Figure';
+import { MoonFace } from '../transit-detail/MoonFace';
+import { Txt } from '../Txt';
+
+interface MoonCardProps {
+  observer: Observer;
+  night: Night;
+}
+
+export const MoonCard = ({ observer, night }: MoonCardProps) => {
+  const format = useFormat();
+  const [up] = night.moonlit;
+  const middleMs = (night.startMs + night.endMs) / 2;
+  return (
+    <Card testID="moon-card">
+      <View className="flex-row items-center gap-5">
+        <View className="flex-1 gap-1">
+          <Txt variant="heading" role="heading" aria-level={2}>
+            {moonPhaseName(middleMs)}
+          </Txt>
+          <Txt variant="label">
+            Moon {formatShare(night.moonIllumination)} lit
+            {!up && ', down all night'}
+            {up && lengthMs(up) === lengthMs(night) && ', up all night'}
+          </Txt>
+        </View>
+        <MoonFace
+          ms={up ? (up.startMs + up.endMs) / 2 : middleMs}
+          observer={observer}
+          size={56}
+        />
+      </View>
+      {night.moonEvents.length > 0 && (
+        <View className="gap-1">
+          {night.moonEvents.map(({ kind, ms }) => (
+            <Figure
+              key={ms}
+              label={`Moon${kind}`}
+              value={format.dayTime(toMinute(ms))}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Night } from '@/astro/night-window';
+import type { PassEntry } from '@/astro/pass-list';
+import type { Observer } from '@/astro/types';
+import {
+  formatDegrees,
+  formatMagnitude,
+  formatNumber,
+} from '@/helpers/figures';
+import { useTonightsPasses } from '@/hooks/useTonightsPasses';
+
+import { Card } from '../Card';
+import { Choice } from '../Choice';
+import { EmptyState } from '../EmptyState';
+import { ListRow } from '../ListRow';
+import { Notice } from '../Notice';
+import { OrbitStatusBadge } from '../orbits/OrbitStatusBadge';
+import { PassList } from '../pass/PassList';
+import { ProgressBar } from '../ProgressBar';
+import { Txt } from '../Txt';
+
+const ORDERS = [
+  { value: false, label: 'Soonest' },
+  { value: true, label: 'Brightest' },
+];
+
+const byBrightness = (a: PassEntry, b: PassEntry): number =>
+  (a.pass.maxMag ?? 99) - (b.pass.maxMag ?? 99);
+
+interface TonightsPassesProps {
+  observer: Observer;
+  night: Night;
+}
+
+export const TonightsPasses = ({ observer, night }: TonightsPassesProps) => {
+  const { featured, others, limits, nowMs, progress, done, error } =
+    useTonightsPasses(observer, night);
+  const [brightestFirst, setBrightestFirst] = useState(false);
+  const count = featured.length + others.length;
+
+  return (
+    <Card
+      title="Visible passes"
+      testID="visible-passes"
+      aside={
+        <Txt variant="label" testID="pass-count">
+          {done ? formatNumber(count) : 'Searching…'}
+        </Txt>
+      }
+    >
+      {!done && (
+        <ProgressBar label="Searching for passes" progress={progress} />
+      )}
+      {error ? <Notice tone="danger" text={error} /> : null}
+      {done && !error && count === 0 && (
+        <EmptyState
+          icon="satellite-variant"
+          title={`No ${nowMs > night.startMs ? 'more ' : ''}visible passes tonight`}
+          text={
+            night.dusk
+              ? 'A lower elevation or a fainter magnitude may show some.'
+              : 'The sky stays too bright: the Sun is never 6° below the horizon.'
+          }
+        />
+      )}
+      {count > 0 && (
+        <View testID="featured-passes">
+          <Txt variant="label" role="heading" aria-level={3}>
+            Stations and favorites
+          </Txt>
+          {featured.length > 0 ? (
+            <PassList entries={featured} nowMs={nowMs} />
+          ) : (
+            <Txt className="py-2">None is visible tonight.</Txt>
+          )}
+        </View>
+      )}
+      {others.length > 0 && (
+        <View testID="other-passes" className="border-t border-line/50 pt-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Txt variant="label" role="heading" aria-level={3}>
+              Other objects
+            </Txt>
+            <Choice
+              label="Order"
+              options={ORDERS}
+              value={brightestFirst}
+              onChange={setBrightestFirst}
+            />
+          </View>
+          <PassList
+            entries={brightestFirst ? [...others].sort(byBrightness) : others}
+            nowMs={nowMs}
+          />
+        </View>
+      )}
+      <View className="border-t border-line/50 pt-2">
+        <ListRow
+          icon="tune-variant"
+          title="Limits"
+          subtitle={`Above ${formatDegrees(limits.minElevationDeg)}, to magnitude ${formatMagnitude(limits.maxMagnitude)}`}
+          onPress={() => router.push('/settings')}
+        />
+        <OrbitStatusBadge />
+      </View>
+    </Card>
+  );
+};

@@ -1,0 +1,36 @@
+// The state of the night in words.
+import { MINUTE_MS } from '@/astro/constants';
+import type { Night } from '@/astro/night-window';
+
+import { formatDuration } from './times';
+
+export const formatShare = (share: number): string =>
+  `${Math.round(100 * share)}%`;
+
+/** Rounded up, so that it never reads zero before the event. */
+export const formatWait = (ms: number): string =>
+  formatDuration(Math.ceil(ms / MINUTE_MS) * MINUTE_MS);
+
+/** Almanacs give rises and sets to the nearest minute. */
+export const toMinute = (ms: number): number =>
+  Math.round(ms / MINUTE_MS) * MINUTE_MS;
+
+/** The countdown to the next change in the sky. */
+export const darknessCountdown = (night: Night, nowMs: number): string => {
+  const { dark, sunsetMs, sunriseMs, startMs, endMs } = night;
+  const until = (ms: number): string => formatWait(ms - nowMs);
+  if (night.isPolarDay) return 'Sun does not set';
+  if (dark && dark.startMs === startMs && dark.endMs === endMs)
+    return 'Dark all day';
+  if (dark && nowMs < dark.startMs) return `Dark in ${until(dark.startMs)}`;
+  if (dark && nowMs < dark.endMs)
+    return `Dark for another ${until(dark.endMs)}`;
+  if (sunsetMs && nowMs < sunsetMs) return `Sunset in ${until(sunsetMs)}`;
+  return sunriseMs ? `Sunrise in ${until(sunriseMs)}` : 'Sun does not rise';
+};
+
+export const scoreVerdict = (score: number): string => {
+  if (score >= 65) return 'Excellent';
+  if (score >= 45) return 'Good';
+  return score >= 20 ? 'Fair' : 'Poor';
+};
