@@ -2,18 +2,19 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/astro/constants';
 import { messageOf } from '@/helpers/errors';
 import { now } from '@/services/clock.service';
-import type { Reply } from '@/services/http.service';
+import type { DownloadOptions, Reply } from '@/services/http.service';
 import { download } from '@/services/http.service';
 import type { FeedStatus } from '@/stores/feeds.store';
 import { useDownloadsStore, useFeedsStore } from '@/stores/feeds.store';
 
-export interface Feed {
+export interface Feed extends DownloadOptions {
   key: string;
+  /** Tells it from the other feeds of its source. */
+  title?: string;
   /** Empty when the feed has no address. */
   url(): string;
   /** How long a reply stays fresh. */
   maxAgeMs: number;
-  maxBytes: number;
   /** Recognises the provider's "nothing new" reply, and returns how long to leave it alone. */
   unchangedForMs?(reply: Reply): number | null;
   /** Stores what a 200 reply holds and says what that was. Throws, storing nothing, if it is not usable. */
@@ -21,6 +22,8 @@ export interface Feed {
 }
 
 const FIRST_BACK_OFF_MS = MINUTE_MS;
+/** Short, since a connection that returns while the app is closed announces nothing. */
+const LONGEST_UNREACHED_BACK_OFF_MS = 30 * MINUTE_MS;
 const REFUSAL_BACK_OFF_MS = HOUR_MS;
 const LONGEST_BACK_OFF_MS = 12 * HOUR_MS;
 
@@ -49,12 +52,20 @@ export const feedStatus = (
   return status?.url === feed.url() ? status : undefined;
 };
 
+/** When the feed's cache was last filled, from whichever address. */
+export const cachedAtMs = (
+  feed: Feed,
+  { statuses } = useFeedsStore.getState(),
+): number | undefined =>
+  statuses[feed.key]?.cachedAtMs ?? statuses[feed.key]?.fetchedAtMs;
+
 const attempt = async (feed: Feed, url: string): Promise<FeedStatus> => {
-  const { fetchedAtMs, summary, failures = 0 } = feedStatus(feed) ?? {};
+  const before = feedStatus(feed);
   const clean = {
     url,
-    fetchedAtMs,
-    summary,
+    fetchedAtMs: before?.fetchedAtMs,
+    cachedAtMs: cachedAtMs(feed),
+    summary: before?.summary,
     failures: 0,
     backOffUntilMs: 0,
     holdUntilMs: 0,
@@ -76,20 +87,50 @@ const attempt = async (feed: Feed, url: string): Promise<FeedStatus> => {
         `${REFUSALS[reply.status] ?? 'The server failed'} (status ${reply.status}).`,
       );
     if (reply.body.length === 0) throw new Error('The reply was empty.');
-    return { ...clean, summary: await feed.accept(reply), fetchedAtMs: now() };
+    const summary = await feed.accept(reply);
+    return { ...clean, summary, fetchedAtMs: now(), cachedAtMs: now() };
   } catch (error) {
-    const backOffMs =
-      (reply ? REFUSAL_BACK_OFF_MS : FIRST_BACK_OFF_MS) * 2 ** failures;
+    // Failures to connect say nothing of how the server will answer, and the reverse.
+    const failures =
+      before?.reached === (reply !== undefined) ? before.failures : 0;
+    const backOffMs = reply
+      ? Math.min(REFUSAL_BACK_OFF_MS * 2 ** failures, LONGEST_BACK_OFF_MS)
+      : Math.min(
+          FIRST_BACK_OFF_MS * 2 ** failures,
+          LONGEST_UNREACHED_BACK_OFF_MS,
+        );
     return {
       ...clean,
       error: messageOf(error),
       failures: failures + 1,
-      backOffUntilMs: now() + Math.min(backOffMs, LONGEST_BACK_OFF_MS),
+      backOffUntilMs: now() + backOffMs,
       holdUntilMs: reply ? now() + retryAfterMs(reply) : 0,
       reached: reply !== undefined,
     };
   }
 };
+
+/** A wait longer than any we set means that the clock was put back. */
+export const isWaiting = (untilMs: number): boolean =>
+  now() < untilMs && untilMs - now() <= LONGEST_BACK_OFF_MS;
+
+/** Makes the feeds whose keys start so due again, once what they brought is gone. */
+export const expireFeeds = (keyPrefix: string): void =>
+  useFeedsStore.setState(({ statuses }) => ({
+    statuses: Object.fromEntries(
+      Object.entries(statuses).map(([key, status]) => [
+        key,
+        key.startsWith(keyPrefix)
+          ? {
+              ...status,
+              fetchedAtMs: undefined,
+              cachedAtMs: undefined,
+              summary: undefined,
+            }
+          : status,
+      ]),
+    ),
+  }));
 
 /** `user` skips age and back-off; `reconnected` skips the back-off after a failure to connect. */
 export type RefreshReason = 'routine' | 'reconnected' | 'user';
@@ -97,9 +138,6 @@ export type RefreshReason = 'routine' | 'reconnected' | 'user';
 const isDue = (feed: Feed, reason: RefreshReason): boolean => {
   const status = feedStatus(feed);
   if (!status) return true;
-  // A wait longer than any we set means that the clock was put back.
-  const isWaiting = (untilMs: number): boolean =>
-    now() < untilMs && untilMs - now() <= LONGEST_BACK_OFF_MS;
   if (isWaiting(status.holdUntilMs)) return false;
   if (reason === 'user') return true;
   if (
@@ -107,6 +145,7 @@ const isDue = (feed: Feed, reason: RefreshReason): boolean => {
     (status.reached || reason === 'routine')
   )
     return false;
+  if (status.error) return true;
   return Math.abs(now() - (status.fetchedAtMs ?? -Infinity)) >= feed.maxAgeMs;
 };
 
@@ -129,8 +168,9 @@ export const refreshFeed = async (
           useFeedsStore.setState(({ statuses }) => ({
             statuses: { ...statuses, [feed.key]: status },
           }));
+        // Only one entry goes: the feed's next address may be loading already.
         useDownloadsStore.setState(({ keys }) => ({
-          keys: keys.filter((key) => key !== feed.key),
+          keys: keys.filter((_, at) => at !== keys.indexOf(feed.key)),
         }));
       }),
     );

@@ -6,7 +6,7 @@ import type { SourceName } from '@/stores/sources.store';
 import { addressOf } from '@/stores/sources.store';
 
 import type { Feed } from './feed';
-import { feedStatus } from './feed';
+import { cachedAtMs, feedStatus } from './feed';
 
 interface LiveFeedParts<Data> extends Pick<Feed, 'maxAgeMs' | 'maxBytes'> {
   key: SourceName;
@@ -47,7 +47,7 @@ export const liveData = <Data>(feed: LiveFeed<Data>): LiveData<Data> => {
   return {
     data: feed.cached(),
     isSample: false,
-    updatedAtMs: status?.fetchedAtMs,
+    updatedAtMs: cachedAtMs(feed),
     error: status?.error,
   };
 };

@@ -2,6 +2,7 @@ import { storesRestored } from '@/stores/restore';
 
 import { watchAurora } from './aurora';
 import { loadCatalog } from './catalog';
+import { watchLocation } from './location';
 import { watchReminders } from './reminders';
 import { watchSavedTransits } from './saved-transits';
 import { watchSources } from './sources';
@@ -14,6 +15,7 @@ export const restoreApp = async (): Promise<void> => {
 
 /** Each starts work that follows the stores while the app is open, and returns how to stop it. */
 const WATCHERS: (() => () => void)[] = [
+  watchLocation,
   watchSources,
   watchAurora,
   watchSavedTransits,

@@ -1,4 +1,4 @@
-import { ORBIT_SOURCES } from '@/actions/orbit-feed';
+import { ORB_SOURCE } from '@/actions/orbit-feed';
 import { MINUTE_MS } from '@/astro/constants';
 import type { Satellite } from '@/astro/types';
 import type { Staleness } from '@/helpers/orbit-status';
@@ -6,7 +6,7 @@ import { catalogStaleness, orbitStaleness } from '@/helpers/orbit-status';
 import { formatAgo } from '@/helpers/times';
 import { useCatalogStore } from '@/stores/catalog.store';
 
-import { useFeedStates } from './useFeedStates';
+import { useSourceStates } from './useFeedStates';
 import { useNow } from './useNow';
 
 interface OrbitStatus {
@@ -22,15 +22,20 @@ export const useOrbitStatus = (satellite?: Satellite): OrbitStatus => {
   const nowMs = useNow(MINUTE_MS);
   const satellites = useCatalogStore((catalog) => catalog.satellites);
   const updatedAt = useCatalogStore((catalog) => catalog.updatedAt);
-  const feeds = useFeedStates(ORBIT_SOURCES.flatMap(({ feeds }) => feeds()));
-  const arrivedAt =
-    (satellite ? satellite.element.fetchedAt : updatedAt) ??
-    (satellite ?? satellites[0])?.element.epoch;
+  const feeds = useSourceStates(ORB_SOURCE);
+  const { fetchedAt, epoch = '' } = (satellite ?? satellites[0])?.element ?? {};
+  // A refresh that brought nothing newer still counts for the catalogue.
+  const arrivedAtMs = satellite
+    ? Date.parse(fetchedAt ?? epoch)
+    : Math.max(
+        Date.parse(updatedAt ?? epoch),
+        ...feeds.map(({ status }) => status?.fetchedAtMs ?? 0),
+      );
   return {
     staleness: satellite
       ? orbitStaleness(satellite, nowMs)
       : catalogStaleness(satellites, nowMs),
-    updated: `updated ${formatAgo(arrivedAt ? nowMs - Date.parse(arrivedAt) : 0)}`,
+    updated: `updated ${formatAgo(nowMs - arrivedAtMs)}`,
     failure: feeds.find(({ status }) => status?.error)?.status?.error,
   };
 };

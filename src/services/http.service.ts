@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import axios from 'axios';
 
 import { SECOND_MS } from '@/astro/constants';
@@ -9,16 +10,18 @@ export interface Reply {
   header(name: string): string | undefined;
 }
 
-export interface DownloadLimits {
+export interface DownloadOptions {
   maxBytes: number;
   /** How long the server may send nothing. */
   silenceMs?: number;
+  /** Answers in place of the network. */
+  adapter?: AxiosAdapter;
 }
 
 /** Gets an address and returns any complete reply, whatever its status. Throws a sentence for the user. */
 export const download = async (
   url: string,
-  { maxBytes, silenceMs = 10 * SECOND_MS }: DownloadLimits,
+  { maxBytes, silenceMs = 10 * SECOND_MS, adapter }: DownloadOptions,
 ): Promise<Reply> => {
   const tooLarge = `The reply is larger than ${maxBytes / 1e6} MB.`;
   const controller = new AbortController();
@@ -36,9 +39,11 @@ export const download = async (
 
   try {
     const { status, data, headers } = await axios.get<ArrayBuffer>(url, {
+      adapter,
       responseType: 'arraybuffer',
       signal: controller.signal,
       validateStatus: null,
+      // React Native reports progress for binary replies too, provided that someone listens.
       onDownloadProgress: ({ loaded, total = 0 }) => {
         clearTimeout(timer);
         timer = awaitBytes();

@@ -8,6 +8,8 @@ const statusSchema = z.object({
   url: z.string(),
   /** Of the last reply that was taken. */
   fetchedAtMs: z.number().optional(),
+  /** The same, but from any address: the age of what the cache holds. */
+  cachedAtMs: z.number().optional(),
   /** What that reply held, in words. */
   summary: z.string().optional(),
   /** Why the last attempt failed. */

@@ -13,14 +13,14 @@ import { Txt } from '../Txt';
 
 /** The age of a feed's data, and why it is not newer. */
 export const describeFeed = (
-  { status, isLoading }: FeedState,
+  { status, isLoading, cachedAtMs }: FeedState,
   nowMs: number,
 ): string => {
   if (isLoading) return 'Updating…';
   const age =
-    status?.fetchedAtMs === undefined
+    cachedAtMs === undefined
       ? 'Not downloaded yet'
-      : `Updated ${formatAgo(nowMs - status.fetchedAtMs)}`;
+      : `Updated ${formatAgo(nowMs - cachedAtMs)}`;
   return status?.error ? `${age}. ${status.error}` : age;
 };
 

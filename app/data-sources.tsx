@@ -1,0 +1,1 @@
+export { DataSources as default } from '@/templates/DataSources';

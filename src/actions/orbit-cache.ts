@@ -1,0 +1,86 @@
+// Keeps the stored orbits in step with those in memory, and tells the user when it cannot.
+import type { OrbitRecord } from '@/formats/orbit-chunk';
+import type { OrbitRecords } from '@/helpers/catalog/merge';
+import { messageOf } from '@/helpers/errors';
+import { formatCount } from '@/helpers/figures';
+import {
+  ALL_CHUNKS,
+  chunkOf,
+  loadChunk,
+  saveChunk,
+} from '@/services/orbit-storage.service';
+import { useLibraryStore } from '@/stores/library.store';
+import { reportStorageProblem } from '@/stores/storage-health.store';
+
+/** A chunk stays here until a write succeeds, so that the next save tries it again. */
+const unsaved = new Set<number>();
+let lastSave = Promise.resolve();
+
+/** Where not all fit: the Library's objects, then those that came in a group, then the newest. */
+const rankForKeeping = () => {
+  const { favorites, collections } = useLibraryStore.getState();
+  const inLibrary = new Set([
+    ...favorites.map(({ noradId }) => noradId),
+    ...collections.flatMap(({ noradIds }) => noradIds),
+  ]);
+  const worth = ({ element, category }: OrbitRecord): number =>
+    inLibrary.has(element.noradId) ? 2 : category ? 1 : 0;
+  return (a: OrbitRecord, b: OrbitRecord): number =>
+    worth(b) - worth(a) || (a.element.epoch < b.element.epoch ? 1 : -1);
+};
+
+const writeChunks = async (records: OrbitRecords): Promise<void> => {
+  const chunks = ALL_CHUNKS.map((): OrbitRecord[] => []);
+  records.forEach((record, noradId) => {
+    if (record.element.fetchedAt) chunks[chunkOf(noradId)]!.push(record);
+  });
+  const rank = rankForKeeping();
+  let leftOut = 0;
+  try {
+    for (const chunk of [...unsaved]) {
+      leftOut += await saveChunk(chunk, chunks[chunk]!, rank);
+      unsaved.delete(chunk);
+    }
+    reportStorageProblem(
+      'orbits.write',
+      leftOut > 0
+        ? `There is room to save about 35,000 orbits. The oldest ${formatCount(leftOut, 'orbit')} will be gone when the app closes.`
+        : null,
+    );
+  } catch (error) {
+    reportStorageProblem(
+      'orbits.write',
+      `The new orbits could not be saved, and will be gone when the app closes. Free some storage and get them again. (${messageOf(error)})`,
+    );
+  }
+};
+
+/** Saves the chunks that hold the changed objects, or all of them. Never throws. */
+export const saveOrbits = (
+  records: OrbitRecords,
+  changed?: OrbitRecord[],
+): Promise<void> => {
+  lastSave = lastSave.then(() => {
+    const chunks =
+      changed?.map(({ element }) => chunkOf(element.noradId)) ?? ALL_CHUNKS;
+    for (const chunk of chunks) unsaved.add(chunk);
+    return writeChunks(records);
+  });
+  return lastSave;
+};
+
+export const loadOrbits = async (): Promise<{
+  stored: OrbitRecord[];
+  isDamaged: boolean;
+}> => {
+  const chunks = await Promise.all(ALL_CHUNKS.map(loadChunk));
+  const isDamaged = chunks.includes(null);
+  if (isDamaged) {
+    chunks.forEach((records, chunk) => records ?? unsaved.add(chunk));
+    reportStorageProblem(
+      'orbits',
+      'Some saved orbits could not be read. Refresh or import them again under Data sources.',
+    );
+  }
+  return { stored: chunks.flatMap((records) => records ?? []), isDamaged };
+};
