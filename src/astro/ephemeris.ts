@@ -11,16 +11,18 @@ import {
   SiderealTime,
 } from 'astronomy-engine';
 
-import { DAY_MS, HOUR_MS, RAD_PER_DEG } from './constants';
+import { DAY_MS, RAD_PER_DEG } from './constants';
 import { earthAngleRad } from './frames';
 import type { SkyBody } from './types';
 import type { Vector3 } from './vector';
-import { rotateZ, scale } from './vector';
+import { rotateZ, scale, subtract } from './vector';
 
 // TT − UTC since 2017. The library's own model extrapolates, and is several seconds off.
 SetDeltaTFunction(() => 69.184);
 
-const MAX_KEPT_NODES = 4096;
+const MAX_KEPT_CELLS = 1024;
+/** The grid points behind each cell's polynomial, from the start of the cell. */
+const NODES = [0, 1, -1, 2, -2, 3, -3, 4];
 
 /** The geocentric apparent place of the Sun, the Moon or a planet, in TEME km. */
 export const exactBodyTeme = (body: Body, ms: number): Vector3 => {
@@ -34,41 +36,65 @@ export const exactBodyTeme = (body: Body, ms: number): Vector3 => {
   return scale(rotateZ(ofDate, equinoxOffsetRad), KM_PER_AU);
 };
 
-const interpolated = (
-  body: Body,
-  stepMs: number,
-): ((ms: number) => Vector3) => {
-  const nodes = new Map<number, Vector3>();
-  const node = (index: number): Vector3 => {
-    let place = nodes.get(index);
-    if (!place) {
-      if (nodes.size >= MAX_KEPT_NODES) nodes.clear();
-      place = exactBodyTeme(body, index * stepMs);
-      nodes.set(index, place);
-    }
-    return place;
+/** Newton's divided differences, in place. */
+const differencesOf = (places: Vector3[]): Vector3[] => {
+  for (let order = 1; order < NODES.length; order++)
+    for (let at = NODES.length - 1; at >= order; at--)
+      places[at] = scale(
+        subtract(places[at]!, places[at - 1]!),
+        1 / (NODES[at]! - NODES[at - order]!),
+      );
+  return places;
+};
+
+const createGrid = (body: Body, stepMs: number) => {
+  const places = new Map<number, Vector3>();
+  const cells = new Map<number, Vector3[]>();
+  const forget = (): void => {
+    places.clear();
+    cells.clear();
   };
-  return (ms) => {
+  const place = (index: number): Vector3 => {
+    if (!places.has(index))
+      places.set(index, exactBodyTeme(body, index * stepMs));
+    return places.get(index)!;
+  };
+  const fill = (index: number): Vector3[] => {
+    if (cells.size >= MAX_KEPT_CELLS) forget();
+    const terms = differencesOf(NODES.map((node) => place(index + node)));
+    cells.set(index, terms);
+    return terms;
+  };
+  const at = (ms: number): Vector3 => {
     const index = Math.floor(ms / stepMs);
     const t = ms / stepMs - index;
-    const a = node(index - 1);
-    const b = node(index);
-    const c = node(index + 1);
-    const d = node(index + 2);
-    const wa = (-t * (t - 1) * (t - 2)) / 6;
-    const wb = ((t + 1) * (t - 1) * (t - 2)) / 2;
-    const wc = (-(t + 1) * t * (t - 2)) / 2;
-    const wd = ((t + 1) * t * (t - 1)) / 6;
-    return {
-      x: wa * a.x + wb * b.x + wc * c.x + wd * d.x,
-      y: wa * a.y + wb * b.y + wc * c.y + wd * d.y,
-      z: wa * a.z + wb * b.z + wc * c.z + wd * d.z,
-    };
+    const terms = cells.get(index) ?? fill(index);
+    let x = 0;
+    let y = 0;
+    let z = 0;
+    for (let order = NODES.length - 1; order >= 0; order--) {
+      const term = terms[order]!;
+      const factor = t - NODES[order]!;
+      x = x * factor + term.x;
+      y = y * factor + term.y;
+      z = z * factor + term.z;
+    }
+    return { x, y, z };
   };
+  return { at, forget };
 };
+
+const sun = createGrid(Body.Sun, 6 * DAY_MS);
+const moon = createGrid(Body.Moon, DAY_MS);
 
 /** Geocentric apparent places in TEME km. */
 export const bodyTeme: Record<SkyBody, (ms: number) => Vector3> = {
-  sun: interpolated(Body.Sun, 4 * DAY_MS),
-  moon: interpolated(Body.Moon, 8 * HOUR_MS),
+  sun: sun.at,
+  moon: moon.at,
+};
+
+/** Lets a benchmark start cold. */
+export const forgetBodyPlaces = (): void => {
+  sun.forget();
+  moon.forget();
 };

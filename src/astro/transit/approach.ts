@@ -23,8 +23,8 @@ import {
   ARCMIN_PER_RAD,
   createScene,
   discRadiusRad,
-  driftOf,
   sightAt,
+  slipOf,
 } from './scene';
 import type { ApproachQuery, DiscVector, Transit } from './types';
 import { uncertaintyOf } from './uncertainty';
@@ -77,8 +77,8 @@ export const describeApproach = (scene: Scene, sight: Sight): Transit => {
     const factor = (lengthRad * ARCMIN_PER_RAD) / (Math.hypot(x, y) || 1);
     return { rightArcmin: x * factor, upArcmin: y * factor };
   };
-  const drift = driftOf(scene.body, sight);
-  const sweep = scale(across(drift, toSatellite), 1 / rangeKm);
+  const slip = slipOf(scene.body, sight);
+  const sweep = scale(across(slip, toSatellite), 1 / rangeKm);
   const speedRadS = norm(sweep);
 
   const missRad = separationRad(sight);
@@ -109,7 +109,7 @@ export const describeApproach = (scene: Scene, sight: Sight): Transit => {
     northDeg: wrap360(Math.atan2(right.z, up.z) * DEG_PER_RAD),
     sunlit: isSunlit(sight.satellite, sun),
     sunElDeg: look(sun).elDeg,
-    uncertainty: uncertaintyOf(scene, sight, drift, zenith),
+    uncertainty: uncertaintyOf(scene, sight),
   };
 };
 

@@ -21,8 +21,8 @@ import {
   addScaled,
   createScene,
   discRadiusRad,
-  driftOf,
   LIGHT_KM_S,
+  slipOf,
 } from './scene';
 import type { ApproachQuery, CentrePoint, NearestCentrePoint } from './types';
 
@@ -82,7 +82,7 @@ const shadowAt = (scene: Scene, ms: number): Shadow | null => {
   if (rangeKm === null) return null;
   const ground = addScaled(satellite, ray, -rangeKm);
   const bodyRangeKm = norm(subtract(disc, ground));
-  const drift = driftOf(scene.body, {
+  const slip = slipOf(scene.body, {
     ms,
     eye: ground,
     disc,
@@ -98,7 +98,7 @@ const shadowAt = (scene: Scene, ms: number): Shadow | null => {
     up: unit({ ...ground, z: ground.z * stretchOf(scene) ** 2 }),
     rangeKm,
     bodyRangeKm,
-    sweep: across(drift, ray),
+    sweep: across(slip, ray),
   };
 };
 

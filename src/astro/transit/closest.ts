@@ -4,7 +4,7 @@ import { clamp } from '../scalar';
 import type { Vector3 } from '../vector';
 import { add, dot, norm, scale, subtract } from '../vector';
 import type { Scene, Sight } from './scene';
-import { across, addScaled, driftOf, sightAt } from './scene';
+import { across, addScaled, sightAt, slipOf } from './scene';
 
 const MAX_STRIDES = 200;
 const MAX_SECOND_STEPS = 600;
@@ -19,8 +19,8 @@ export interface Trend {
 }
 
 export const trendOf = (scene: Scene, sight: Sight): Trend => {
-  const drift = driftOf(scene.body, sight);
-  const sweep = across(drift, sight.toSatellite);
+  const slip = slipOf(scene.body, sight);
+  const sweep = across(slip, sight.toSatellite);
   const sweepKmS = norm(sweep);
   const aheadRad = Math.atan2(
     dot(sight.toBody, sweep) / sweepKmS,
@@ -35,8 +35,7 @@ export const trendOf = (scene: Scene, sight: Sight): Trend => {
       SECOND_MS *
       Math.max(
         1,
-        0.2 *
-          Math.min(sight.rangeKm / norm(drift), sweepKmS / accelerationKmS2),
+        0.2 * Math.min(sight.rangeKm / norm(slip), sweepKmS / accelerationKmS2),
       ),
   };
 };

@@ -108,7 +108,7 @@ export const discRadiusRad = (body: SkyBody, bodyRangeKm: number): number =>
   Math.asin(BODY_RADIUS_KM[body] / bodyRangeKm);
 
 /** The satellite's velocity relative to the moving line of sight from `eye` to the body. */
-export const driftOf = (
+export const slipOf = (
   body: SkyBody,
   {
     ms,

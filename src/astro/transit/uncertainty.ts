@@ -1,39 +1,62 @@
-import { DAY_MS, MINUTE_MS } from '../constants';
+import { DAY_MS } from '../constants';
 import { toIso } from '../time';
-import type { Vector3 } from '../vector';
-import { cross, dot, norm, unit } from '../vector';
-import { orbitDrift } from './drift';
+import { cross, dot, norm, rotateZ, unit } from '../vector';
+import type { OrbitDrift } from './drift';
+import { driftCause, isCalibrated, orbitDrift } from './drift';
 import type { Scene, Sight } from './scene';
-import { across, ARCMIN_PER_RAD, discRadiusRad, groundVelocity } from './scene';
+import {
+  across,
+  ARCMIN_PER_RAD,
+  discRadiusRad,
+  groundVelocity,
+  slipOf,
+} from './scene';
 import type { Uncertainty } from './types';
 
 const ROUGH_TIME_S = 30;
-/** The longest period among the orbits that the drift was measured on, with some room. */
-const LOW_ORBIT_PERIOD_MS = 128 * MINUTE_MS;
 /** Orbits fetched this long before an event are about a day old when it happens. */
 const CHECK_AHEAD_MS = DAY_MS;
 
 /**
- * Turns the drift of the orbit into that of one event. A late satellite follows the same path among
- * the stars, but the Earth has meanwhile carried the observer sideways.
+ * How the geometry of one event magnifies the drift of the orbit. A late satellite follows the same
+ * path among the stars, but the Earth has meanwhile carried the observer sideways.
  */
-export const uncertaintyOf = (
-  scene: Scene,
-  sight: Sight,
-  drift: Vector3,
-  zenith: Vector3,
-): Uncertainty => {
-  const { lateS, asideKm } = orbitDrift(scene.orbit, sight.ms);
-  const sweep = across(drift, sight.toSatellite);
+export interface Leverage {
+  secondsPerLateS: number;
+  shiftKmPerLateS: number;
+  /** A low body stretches a shift over the ground. */
+  groundPerShift: number;
+}
+
+export const leverageOf = (scene: Scene, sight: Sight): Leverage => {
+  const sweep = across(slipOf(scene.body, sight), sight.toSatellite);
   const sideways = unit(cross(sight.toSatellite, sweep));
-  const shiftKm = Math.hypot(
-    lateS * dot(groundVelocity(sight.eye), sideways),
-    asideKm,
+  const zenith = rotateZ(scene.site.up, scene.spinRad(sight.ms));
+  return {
+    secondsPerLateS: Math.abs(dot(sight.velocity, sweep)) / dot(sweep, sweep),
+    shiftKmPerLateS: dot(groundVelocity(sight.eye), sideways),
+    groundPerShift: 1 / norm(across(sideways, zenith)),
+  };
+};
+
+export const bandOf = (
+  { lateS, asideKm }: OrbitDrift,
+  leverage: Leverage,
+): Pick<Uncertainty, 'timeS' | 'groundKm'> => ({
+  timeS: lateS * leverage.secondsPerLateS,
+  groundKm:
+    Math.hypot(lateS * leverage.shiftKmPerLateS, asideKm) *
+    leverage.groundPerShift,
+});
+
+export const uncertaintyOf = (scene: Scene, sight: Sight): Uncertainty => {
+  const leverage = leverageOf(scene, sight);
+  const { timeS, groundKm } = bandOf(
+    orbitDrift(driftCause(scene.element, sight.ms)),
+    leverage,
   );
-  const timeS =
-    (lateS * Math.abs(dot(sight.velocity, sweep))) / dot(sweep, sweep);
-  const inRadii =
-    shiftKm / sight.rangeKm / discRadiusRad(scene.body, sight.bodyRangeKm);
+  const discRad = groundKm / leverage.groundPerShift / sight.rangeKm;
+  const inRadii = discRad / discRadiusRad(scene.body, sight.bodyRangeKm);
   const grade =
     inRadii > 2 || timeS > ROUGH_TIME_S
       ? 'rough'
@@ -43,12 +66,12 @@ export const uncertaintyOf = (
   const checkMs = sight.ms - CHECK_AHEAD_MS;
   return {
     timeS,
-    groundKm: shiftKm / norm(across(sideways, zenith)),
-    discArcmin: (shiftKm / sight.rangeKm) * ARCMIN_PER_RAD,
+    groundKm,
+    discArcmin: discRad * ARCMIN_PER_RAD,
     grade,
     checkAgain:
       grade !== 'firm' && checkMs > scene.orbit.epochMs ? toIso(checkMs) : null,
-    calibrated: scene.orbit.periodMs < LOW_ORBIT_PERIOD_MS,
+    calibrated: isCalibrated(scene.element),
   };
 };
 
