@@ -47,7 +47,7 @@ export const axesOf = ({ yawDeg, pitchDeg }: Pose): ViewAxes => {
   };
 };
 
-export const pointsOf = ({ faces }: Solid): Vector3[] =>
+const pointsOf = ({ faces }: Solid): Vector3[] =>
   faces.flatMap(({ corners }) => corners.map(({ at }) => at));
 
 const meshes = new Map<ModelName, Mesh>();
@@ -119,4 +119,14 @@ export const triangulate = (
     surfaces: surfaces.slice(0, count),
     indices,
   };
+};
+
+/** How far a model reaches from the middle of the picture at its resting pose, in radii. */
+export const reachOf = (name: ModelName): ScreenPoint => {
+  const reach = { x: 0, y: 0 };
+  for (const { x, y } of triangulate(meshOf(name), MODELS[name]).positions) {
+    reach.x = Math.max(reach.x, Math.abs(x));
+    reach.y = Math.max(reach.y, Math.abs(y));
+  }
+  return reach;
 };

@@ -187,6 +187,7 @@ const buildGeneric = (): Solid[] => [
 ];
 
 interface Model {
+  title: string;
   build(): Solid[];
   /** The turn and tilt that show it best. */
   yawDeg: number;
@@ -194,9 +195,34 @@ interface Model {
 }
 
 export const MODELS: Record<ModelName, Model> = {
-  iss: { build: buildIss, yawDeg: 24, pitchDeg: 30 },
-  tiangong: { build: buildTiangong, yawDeg: 32, pitchDeg: 28 },
-  hubble: { build: buildHubble, yawDeg: 52, pitchDeg: 20 },
-  starlink: { build: buildStarlink, yawDeg: -32, pitchDeg: 24 },
-  generic: { build: buildGeneric, yawDeg: -28, pitchDeg: 18 },
+  iss: {
+    title: 'International Space Station',
+    build: buildIss,
+    yawDeg: 24,
+    pitchDeg: 30,
+  },
+  tiangong: {
+    title: 'Tiangong',
+    build: buildTiangong,
+    yawDeg: 32,
+    pitchDeg: 28,
+  },
+  hubble: {
+    title: 'Hubble Space Telescope',
+    build: buildHubble,
+    yawDeg: 52,
+    pitchDeg: 20,
+  },
+  starlink: {
+    title: 'Starlink v1.5',
+    build: buildStarlink,
+    yawDeg: -32,
+    pitchDeg: 24,
+  },
+  generic: {
+    title: 'Generic satellite',
+    build: buildGeneric,
+    yawDeg: -28,
+    pitchDeg: 18,
+  },
 };

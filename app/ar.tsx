@@ -1,0 +1,1 @@
+export { SkyView as default } from '@/templates/SkyView';

@@ -1,0 +1,1 @@
+export { SatelliteDetail as default } from '@/templates/SatelliteDetail';

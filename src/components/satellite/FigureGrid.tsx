@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { Figure } from '../Figure';
+
+interface FigureGridProps {
+  /** Values by label. */
+  figures: Record<string, string>;
+}
+
+export const FigureGrid = ({ figures }: FigureGridProps) => (
+  <View className="flex-row flex-wrap gap-y-2">
+    {Object.entries(figures).map(([label, value]) => (
+      <Figure
+        key={label}
+        stacked
+        label={label}
+        value={value}
+        className="w-1/2"
+      />
+    ))}
+  </View>
+);

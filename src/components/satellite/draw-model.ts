@@ -1,0 +1,77 @@
+import type {
+  SkCanvas,
+  SkImage,
+  SkPaint,
+  SkRuntimeEffect,
+} from '@shopify/react-native-skia';
+import { BlendMode, Skia, VertexMode } from '@shopify/react-native-skia';
+
+import { MATERIAL_SHADER } from '@/helpers/models/materials';
+import type { Pose } from '@/helpers/models/mesh';
+import { meshOf, triangulate } from '@/helpers/models/mesh';
+import type { ModelName } from '@/helpers/models/spacecraft';
+import { MODELS } from '@/helpers/models/spacecraft';
+import { BRIGHTNESS_TO_RED } from '@/helpers/theme';
+
+export const SPRITE_PX = 128;
+
+let materials: SkRuntimeEffect | undefined;
+const sprites = new Map<ModelName, SkImage>();
+
+/** A paint for pictures, which turns their brightness to red in red mode. The caller disposes of it. */
+export const createPicturePaint = (redMode: boolean): SkPaint => {
+  const paint = Skia.Paint();
+  if (redMode) {
+    const filter = Skia.ColorFilter.MakeMatrix(BRIGHTNESS_TO_RED);
+    paint.setColorFilter(filter);
+    filter.dispose();
+  }
+  return paint;
+};
+
+/** The caller disposes of it. */
+export const createModelPaint = (redMode: boolean): SkPaint => {
+  materials ??= Skia.RuntimeEffect.Make(MATERIAL_SHADER)!;
+  const shader = materials.makeShader([]);
+  const paint = createPicturePaint(redMode);
+  paint.setShader(shader);
+  shader.dispose();
+  return paint;
+};
+
+/** Draws about the canvas's origin, in one call. */
+export const drawModel = (
+  canvas: SkCanvas,
+  paint: SkPaint,
+  name: ModelName,
+  pose: Pose,
+  radiusPx: number,
+): void => {
+  const { positions, surfaces, indices } = triangulate(meshOf(name), pose);
+  const vertices = Skia.MakeVertices(
+    VertexMode.Triangles,
+    positions,
+    surfaces,
+    undefined,
+    indices,
+    true,
+  );
+  canvas.scale(radiusPx, radiusPx);
+  canvas.drawVertices(vertices, BlendMode.SrcOver, paint);
+  vertices.dispose();
+};
+
+/** A small picture of a model, drawn once and kept. */
+export const spriteOf = (name: ModelName): SkImage => {
+  if (!sprites.has(name)) {
+    const surface = Skia.Surface.Make(SPRITE_PX, SPRITE_PX)!;
+    const canvas = surface.getCanvas();
+    const paint = createModelPaint(false);
+    canvas.translate(SPRITE_PX / 2, SPRITE_PX / 2);
+    drawModel(canvas, paint, name, MODELS[name], SPRITE_PX / 2.1);
+    sprites.set(name, surface.makeImageSnapshot());
+    paint.dispose();
+    surface.dispose();
+  }
+  return sprites.get(name)!;
+};

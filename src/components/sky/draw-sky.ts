@@ -1,0 +1,145 @@
+// One frame of the sky, for both AR and the chart.
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { RAD_PER_DEG } from '@/astro/constants';
+import type { NaturalLight, SatelliteLight } from '@/astro/sky-objects';
+import { IDENTIFY_DEG } from '@/astro/sky-objects';
+import type { SkyCamera } from '@/astro/sky-projection';
+import { toEnu } from '@/astro/sky-projection';
+import type { SkyScene } from '@/astro/sky-scene';
+import type { Vector3 } from '@/astro/vector';
+import { dot } from '@/astro/vector';
+import { compassPoint } from '@/helpers/figures';
+
+import type { SkyPen } from './sky-pen';
+
+/** By the camera's `setBack`: through a lens, and on the chart. */
+const STYLES = [
+  { dot: 1.35, modelPt: 40, models: 6, names: 14, compassElDeg: -2 },
+  { dot: 1, modelPt: 24, models: 4, names: 9, compassElDeg: -4.2 },
+] as const;
+
+type Style = (typeof STYLES)[number];
+
+/** The faintest magnitude of a class, then its opacity and width. */
+const STAR_CLASSES = [
+  [1, 1, 4],
+  [2.3, 1, 2.8],
+  [3.5, 0.8, 1.9],
+  [Infinity, 0.55, 1.3],
+] as const;
+
+const BODY_RADII = { sun: 8, moon: 7, planet: 2.6, star: 0 };
+const MAX_LABEL_LETTERS = 22;
+
+const circleAt = (elDeg: number): Vector3[] =>
+  Array.from({ length: 240 }, (_, end) =>
+    toEnu({ azDeg: 3 * Math.ceil(end / 2), elDeg }),
+  );
+const HORIZON = circleAt(0);
+const GRID = [...circleAt(30), ...circleAt(60)];
+
+const drawDots = (
+  pen: SkyPen,
+  { natural, satellites }: SkyScene,
+  style: Style,
+): void => {
+  const { stars } = natural;
+  let index = 0;
+  for (const [faintest, opacity, width] of STAR_CLASSES) {
+    for (; index < stars.length && stars[index]!.magnitude <= faintest; index++)
+      pen.gather(stars[index]!.enu);
+    pen.dots('ink', opacity, width * style.dot);
+  }
+  // A whole constellation of Starlinks must not drown the stars.
+  const opacity = satellites.length > 200 ? 0.5 : 0.9;
+  for (const sunlit of [false, true]) {
+    for (index = 0; index < satellites.length; index++)
+      if (satellites[index]!.sunlit === sunlit)
+        pen.gather(satellites[index]!.enu);
+    pen.dots(
+      sunlit ? 'sunlit' : 'shadow',
+      opacity,
+      (sunlit ? 2.6 : 2) * style.dot,
+    );
+  }
+};
+
+const drawNatural = (
+  pen: SkyPen,
+  { kind, name }: NaturalLight,
+  style: Style,
+  mayName: boolean,
+): boolean => {
+  const radius = BODY_RADII[kind] * style.dot;
+  if (radius > 0) {
+    const color = kind === 'sun' ? 'sunlit' : 'ink';
+    pen.circle(1.8 * radius, color, 0.14);
+    pen.circle(radius, color);
+    pen.reserve(2 * radius);
+  }
+  return (
+    mayName &&
+    pen.labelBeside(name, radius + 5, kind === 'star' ? 'muted' : 'ink')
+  );
+};
+
+const drawSatellite = (
+  pen: SkyPen,
+  { name, satellite, sunlit }: SatelliteLight,
+  style: Style,
+): boolean => {
+  const size = style.modelPt * (satellite.notable ? 1.7 : 1);
+  if (!pen.reserve(0.6 * size) && !satellite.notable) return false;
+  const label =
+    name.length > MAX_LABEL_LETTERS
+      ? `${name.slice(0, MAX_LABEL_LETTERS - 1)}…`
+      : name;
+  const isNamed = [0.5, 0.9].some((gap) =>
+    pen.labelBeside(label, gap * size, sunlit ? 'sunlit' : 'muted'),
+  );
+  if (isNamed || satellite.notable)
+    pen.model(satellite.modelAsset ?? 'generic', size, sunlit ? 1 : 0.55);
+  return isNamed;
+};
+
+/** The ring's radius is Identify's reach. */
+const drawReticle = (pen: SkyPen, camera: SkyCamera, aim: Vector3): void => {
+  if (!pen.moveTo(aim)) return;
+  const radius =
+    (camera.focalPx * Math.tan(IDENTIFY_DEG * RAD_PER_DEG)) /
+    (dot(aim, camera.forward) + camera.setBack);
+  pen.circle(radius, 'accent', 1, 1.5);
+  pen.ticks(radius + 3, 'accent');
+};
+
+export const drawSky = (
+  canvas: SkCanvas,
+  pen: SkyPen,
+  scene: SkyScene,
+  camera: SkyCamera,
+  aim: Vector3,
+): void => {
+  const style = STYLES[camera.setBack];
+  pen.begin(canvas, camera);
+  pen.lines(GRID, 'muted', 0.14);
+  pen.lines(scene.natural.figures, 'muted', 0.3);
+  pen.lines(HORIZON, 'muted', 0.8);
+  drawDots(pen, scene, style);
+  for (let azDeg = 0; azDeg < 360; azDeg += 45) {
+    if (pen.moveTo(toEnu({ azDeg, elDeg: style.compassElDeg })))
+      pen.labelOn(compassPoint(azDeg), azDeg % 90 ? 'muted' : 'ink');
+  }
+
+  let models = 0;
+  let names = 0;
+  for (const object of scene.featured) {
+    if (object.enu.z <= 0 || !pen.moveTo(object.enu)) continue;
+    if (object.kind !== 'satellite') {
+      if (drawNatural(pen, object, style, names < style.names)) names++;
+    } else if (models < style.models || object.satellite.notable) {
+      if (drawSatellite(pen, object, style)) models++;
+    }
+  }
+  drawReticle(pen, camera, aim);
+};
