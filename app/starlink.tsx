@@ -1,0 +1,1 @@
+export { Starlink as default } from '@/templates/Starlink';
