@@ -103,3 +103,16 @@ export const splitLaunchName = (
   const [, rocket, mission = name] = /^(.+?) \| (.+)$/.exec(name) ?? [];
   return { mission, rocket };
 };
+
+/** Keeps the order, but moves those that are over to the end. */
+export const upcomingFirst = (launches: Launch[], nowMs: number): Launch[] => [
+  ...launches.filter((launch) => !isLaunchOver(launch, nowMs)),
+  ...launches.filter((launch) => isLaunchOver(launch, nowMs)),
+];
+
+/** The busiest first. */
+export const providersOf = (launches: Launch[]): string[] => {
+  const counts = new Map<string, number>();
+  for (const { provider } of launches) counts.set(provider, (counts.get(provider) ?? 0) + 1);
+  return [...counts].sort((a, b) => b[1] - a[1]).map(([provider]) => provider);
+};

@@ -1,0 +1,1 @@
+export { IssLive as default } from '@/templates/IssLive';

@@ -1,0 +1,1 @@
+export { LaunchDetail as default } from '@/templates/LaunchDetail';

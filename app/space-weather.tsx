@@ -1,0 +1,1 @@
+export { SpaceWeather as default } from '@/templates/SpaceWeather';

@@ -1,0 +1,19 @@
+import { crewFeed, getCrew } from '@/actions/iss-live';
+import { AwaitingFeed } from '@/components/AwaitingFeed';
+import { FeedStatusLine } from '@/components/FeedStatusLine';
+import { CrewList } from '@/components/iss-live/CrewList';
+import { Stream } from '@/components/iss-live/Stream';
+import { Screen } from '@/components/Screen';
+import { useKeepFresh, useLiveData } from '@/hooks/useLiveData';
+
+export const IssLive = () => {
+  useKeepFresh(getCrew);
+  const { data: crew, hasFailed } = useLiveData(crewFeed);
+  return (
+    <Screen title="ISS Live">
+      <Stream />
+      <FeedStatusLine feed={crewFeed} />
+      {crew ? <CrewList crew={crew} /> : <AwaitingFeed what="crews" hasFailed={hasFailed} />}
+    </Screen>
+  );
+};
