@@ -1,5 +1,6 @@
 // A launch's state and time in words.
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/astro/constants';
+import type { CalendarEntry } from '@/formats/calendar-entry';
 import type { Launch } from '@/formats/launches';
 
 import type { ColorName } from './theme';
@@ -116,3 +117,16 @@ export const providersOf = (launches: Launch[]): string[] => {
   for (const { provider } of launches) counts.set(provider, (counts.get(provider) ?? 0) + 1);
   return [...counts].sort((a, b) => b[1] - a[1]).map(([provider]) => provider);
 };
+
+const CALENDAR_ENTRY_MS = 30 * MINUTE_MS;
+
+export const launchCalendarEntry = (launch: Launch, isSample: boolean): CalendarEntry => ({
+  title: `${isSample ? 'Sample launch' : 'Launch'}: ${launch.name}`,
+  start: launch.netTime,
+  end: Date.parse(launch.netTime) + CALENDAR_ENTRY_MS,
+  notes: [
+    [launch.provider, launch.padName, launch.siteName].filter(Boolean).join(', '),
+    launch.description,
+    `Status: ${LAUNCH_STATUSES[launch.status].label}. Launch times often move, and this entry does not follow them.`,
+  ].filter(Boolean).join('\n\n'),
+});

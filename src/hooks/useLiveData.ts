@@ -6,22 +6,21 @@ import { MINUTE_MS } from '@/astro/constants';
 import { useFeedsStore } from '@/stores/feeds.store';
 import { useSourcesStore } from '@/stores/sources.store';
 
+import { useFeedStates } from './useFeedStates';
 import { useIsOnScreen } from './useIsOnScreen';
 import { useNow } from './useNow';
 
 /** A feed's cache, or its sample, as it changes. `nowMs` is renewed each minute. */
 export const useLiveData = <Data>(feed: LiveFeed<Data>) => {
   const nowMs = useNow(MINUTE_MS);
-  const isSample = useSourcesStore(() => !feed.url());
+  const { hasAddress, status } = useFeedStates([feed])[0]!;
+  const isSample = !hasAddress;
   const cached = useSyncExternalStore(feed.subscribe, feed.cached);
-  const hasFailed = useFeedsStore((state) =>
-    Boolean(feedStatus(feed, state)?.error),
-  );
   const data = useMemo(
     () => (isSample ? feed.sample(nowMs) : cached),
     [feed, isSample, nowMs, cached],
   );
-  return { data, isSample, hasFailed, nowMs };
+  return { data, isSample, hasFailed: Boolean(status?.error), nowMs };
 };
 
 /** Calls one of the `get` actions when the screen shows and each minute after. It downloads only what is due. */

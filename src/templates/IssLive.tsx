@@ -1,6 +1,6 @@
 import { crewFeed, getCrew } from '@/actions/iss-live';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
-import { FeedStatusLine } from '@/components/FeedStatusLine';
+import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { CrewList } from '@/components/iss-live/CrewList';
 import { Stream } from '@/components/iss-live/Stream';
 import { Screen } from '@/components/Screen';

@@ -1,20 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { addLaunchToCalendar, launchFeed } from '@/actions/launches';
+import { launchFeed } from '@/actions/launches';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
+import { CalendarButton } from '@/components/reminders/CalendarButton';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { FeedStatusLine } from '@/components/FeedStatusLine';
+import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { Figure } from '@/components/Figure';
 import { Countdown } from '@/components/launches/Countdown';
 import { LockScreenToggle } from '@/components/launches/LockScreenToggle';
 import { PadMap } from '@/components/launches/PadMap';
 import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
-import { hasLaunchTime, isLaunchOver, LAUNCH_STATUSES, splitLaunchName } from '@/helpers/launches';
+import { hasLaunchTime, isLaunchOver, LAUNCH_STATUSES, launchCalendarEntry, splitLaunchName } from '@/helpers/launches';
 import { useFormat } from '@/hooks/useFormat';
 import { useLiveData } from '@/hooks/useLiveData';
 
@@ -55,15 +55,9 @@ export const LaunchDetail = () => {
           <Countdown large launch={launch} />
         </View>
         {isTimed && windowEnd && windowEnd > netTime && <Figure label="Window closes" value={format.dayTime(windowEnd)} />}
-        <Button
-          kind="primary"
-          icon="calendar-plus"
-          label="Add to Calendar"
-          disabled={!canCountDown}
-          onPress={() => void addLaunchToCalendar(launch, isSample)}
-        />
+        {canCountDown && <CalendarButton entry={launchCalendarEntry(launch, isSample)} />}
         <LockScreenToggle launchId={launch.id} canCountDown={canCountDown} />
-        {!isTimed && <Txt variant="label">Both need a launch time, which has not been announced.</Txt>}
+        {!isTimed && <Txt variant="label">A countdown and a calendar entry need a launch time.</Txt>}
       </Card>
       <PadMap launch={launch} />
       <Card title="Mission">

@@ -7,7 +7,7 @@ import { getLaunches, launchFeed } from '@/actions/launches';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
-import { FeedStatusLine } from '@/components/FeedStatusLine';
+import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { LaunchRow } from '@/components/launches/LaunchRow';
 import { Screen } from '@/components/Screen';
 import { providersOf, upcomingFirst } from '@/helpers/launches';

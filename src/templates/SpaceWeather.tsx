@@ -3,8 +3,9 @@ import { isKpCurrent } from '@/astro/aurora';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { FeedStatusLine } from '@/components/FeedStatusLine';
+import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { Screen } from '@/components/Screen';
+import { AlertAccess } from '@/components/space-weather/AlertAccess';
 import { AuroraCard } from '@/components/space-weather/AuroraCard';
 import { KpForecastCard } from '@/components/space-weather/KpForecastCard';
 import { KpNowCard } from '@/components/space-weather/KpNowCard';
@@ -27,6 +28,7 @@ export const SpaceWeather = () => {
       {report ? (
         <>
           <AuroraCard kp={measured && isKpCurrent(measured.time, nowMs) ? measured.kp : null} aside={sampleBadge} />
+          {!isSample && <AlertAccess />}
           <KpForecastCard forecast={report.forecast} nowMs={nowMs} aside={sampleBadge} />
         </>
       ) : (

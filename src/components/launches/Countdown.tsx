@@ -14,13 +14,13 @@ interface CountdownProps {
 export const Countdown = ({ launch, large }: CountdownProps) => {
   const countdown = formatCountdown(launch, useNow(SECOND_MS));
   const time = formatLaunchTime(launch, useFormat());
+  const isClock = countdown?.startsWith('T');
   return (
     <>
       <Txt
         testID="countdown"
-        variant={large ? 'display' : 'title'}
-        tone={countdown?.startsWith('T') ? 'accent' : 'ink'}
-        className={large ? '!text-3xl' : ''}
+        variant={large && isClock ? 'display' : 'title'}
+        tone={isClock ? 'accent' : 'ink'}
       >
         {countdown ?? time}
       </Txt>
