@@ -2,7 +2,13 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { crewReply, kpReply, launchReply, LIVE_DAY, windReply } from '../test/live-replies';
+import {
+  crewReply,
+  kpReply,
+  launchReply,
+  LIVE_DAY,
+  windReply,
+} from '../test/live-replies';
 import { startServer } from '../test/loopback-server';
 import { expect, openApp, test } from './support/app';
 
@@ -17,7 +23,9 @@ const REPLIES: Record<string, unknown> = {
 
 test.beforeEach(async () => {
   server = await startServer(({ url = '' }, response) =>
-    response.writeHead(url in REPLIES ? 200 : 404).end(JSON.stringify(REPLIES[url])),
+    response
+      .writeHead(url in REPLIES ? 200 : 404)
+      .end(JSON.stringify(REPLIES[url])),
   );
 });
 
@@ -31,17 +39,24 @@ const openWith = (page: Page, path: string, paths: Record<string, string>) =>
       sources: {
         version: 1,
         state: {
-          addresses: Object.fromEntries(Object.entries(paths).map(([name, at]) => [name, server.url + at])),
+          addresses: Object.fromEntries(
+            Object.entries(paths).map(([name, at]) => [name, server.url + at]),
+          ),
         },
       },
     },
   });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name });
 
-test('acceptance 5: Kp 6 at latitude 60° shows the banner and notifies once, also across a restart', async ({ page }) => {
+test('acceptance 5: Kp 6 at latitude 60° shows the banner and notifies once, also across a restart', async ({
+  page,
+}) => {
   const notified: string[] = [];
-  await page.exposeFunction('notified', (title: string) => notified.push(title));
+  await page.exposeFunction('notified', (title: string) =>
+    notified.push(title),
+  );
   await page.addInitScript(`window.Notification = class {
     static permission = 'granted';
     constructor(title) { notified(title); }
@@ -60,10 +75,15 @@ test('acceptance 5: Kp 6 at latitude 60° shows the banner and notifies once, al
   expect(notified).toHaveLength(1);
 });
 
-test('acceptance 8: a launch is filtered, opened, added to the calendar and followed', async ({ page }) => {
+test('acceptance 8: a launch is filtered, opened, added to the calendar and followed', async ({
+  page,
+}) => {
   await openWith(page, '/launches', { launches: '/launches' });
   const rows = page.getByTestId('launch-row');
-  await expect(rows).toHaveText([/Ocean Survey.*T− 1 d 20:\d\d:\d\d.*Go/, /Relay.*October 2026No launch time yet/]);
+  await expect(rows).toHaveText([
+    /Ocean Survey.*T− 1 d 20:\d\d:\d\d.*Go/,
+    /Relay.*October 2026No launch time yet/,
+  ]);
   const clock = rows.first().getByTestId('countdown');
   await expect(clock).not.toHaveText(await clock.innerText());
 
@@ -73,25 +93,39 @@ test('acceptance 8: a launch is filtered, opened, added to the calendar and foll
   await expect(page.getByLabel('Map of the launch pad')).toBeVisible();
   const download = page.waitForEvent('download');
   await button(page, 'Add to Calendar').click();
-  expect(readFileSync(await (await download).path(), 'utf8')).toContain('DTSTART:20260819T143000Z');
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain(
+    'DTSTART:20260819T143000Z',
+  );
 
   await page.getByRole('switch', { name: 'Lock Screen countdown' }).click();
   server.stop();
   await page.reload();
-  await expect(page.getByRole('switch', { name: 'Lock Screen countdown' })).toBeChecked();
+  await expect(
+    page.getByRole('switch', { name: 'Lock Screen countdown' }),
+  ).toBeChecked();
   await expect(page.getByText('Maps currents; tides, too.')).toBeVisible();
 });
 
-test('acceptance 12: three people on two craft are grouped by craft', async ({ page }) => {
+test('acceptance 12: three people on two craft are grouped by craft', async ({
+  page,
+}) => {
   await openWith(page, '/launches', { crew: '/crew', stream: '/gone.m3u8' });
   await expect(page.getByTestId('launch-row').first()).toContainText('Sample');
   await button(page, 'ISS Live').click();
-  await expect(page.getByTestId('crew-ISS')).toHaveText(/^ISS2 people.*First Tester.*Third Tester$/);
-  await expect(page.getByTestId('crew-Tiangong')).toHaveText(/^Tiangong1 person.*Second Tester$/);
-  await expect(page.getByTestId('stream-placeholder')).toContainText('could not be played');
+  await expect(page.getByTestId('crew-ISS')).toHaveText(
+    /^ISS2 people.*First Tester.*Third Tester$/,
+  );
+  await expect(page.getByTestId('crew-Tiangong')).toHaveText(
+    /^Tiangong1 person.*Second Tester$/,
+  );
+  await expect(page.getByTestId('stream-placeholder')).toContainText(
+    'could not be played',
+  );
 });
 
-test('a video address that is no playlist opens in the browser', async ({ page }) => {
+test('a video address that is no playlist opens in the browser', async ({
+  page,
+}) => {
   await openWith(page, '/iss-live', { stream: '/watch' });
   await button(page, 'Open video').click();
   await expect.poll(() => server.requests).toContain('/watch');

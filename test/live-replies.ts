@@ -13,7 +13,12 @@ export const launchRow = (changes: object = {}) => ({
   status: { id: 1, abbrev: 'Go' },
   launch_service_provider: { name: 'North Launch' },
   mission: { description: 'Maps currents; tides, too.' },
-  pad: { name: 'Pad 7', latitude: '28.56', longitude: '-80.58', location: { name: 'Florida, USA' } },
+  pad: {
+    name: 'Pad 7',
+    latitude: '28.56',
+    longitude: '-80.58',
+    location: { name: 'Florida, USA' },
+  },
   ...changes,
 });
 
@@ -41,7 +46,11 @@ export const kpReply = (kpNow: number) => [
 ];
 
 export const windReply = () =>
-  [466.9, 450, 431].map((speed, at) => ({ time_tag: hoursOn(-at / 4), active: true, proton_speed: speed }));
+  [466.9, 450, 431].map((speed, at) => ({
+    time_tag: hoursOn(-at / 4),
+    active: true,
+    proton_speed: speed,
+  }));
 
 export const crewReply = () => ({
   people: [

@@ -12,10 +12,18 @@ import { useAuroraAlertStore } from '@/stores/space-weather.store';
 import { refreshAurora, watchAurora } from './aurora';
 import { kpFeed } from './space-weather';
 
-jest.mock('@/services/notification.service', () => require('@test/notification-recorder'));
-jest.mock('./feed', () => ({ ...jest.requireActual('./feed'), refreshFeed: async () => {} }));
+jest.mock('@/services/notification.service', () =>
+  jest.requireActual('@test/notification-recorder'),
+);
+jest.mock('./feed', () => ({
+  ...jest.requireActual('./feed'),
+  refreshFeed: async () => {},
+}));
 
-const setHour = (hours: number) => jest.spyOn(Date, 'now').mockReturnValue(Date.parse(LIVE_DAY) + hours * HOUR_MS);
+const setHour = (hours: number) =>
+  jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.parse(LIVE_DAY) + hours * HOUR_MS);
 
 const alertsAfter = async (reply: unknown): Promise<number> => {
   kpFeed.store(JSON.stringify(reply));
@@ -35,7 +43,9 @@ beforeEach(async () => {
 test('a storm alerts once in 12 hours, however many checks run at once', async () => {
   kpFeed.store(JSON.stringify(kpReply(5)));
   await Promise.all([refreshAurora(), refreshAurora()]);
-  expect(recorder.history).toMatchObject([{ title: 'Aurora alert: Kp 5', route: '/space-weather' }]);
+  expect(recorder.history).toMatchObject([
+    { title: 'Aurora alert: Kp 5', route: '/space-weather' },
+  ]);
   setHour(11.9);
   expect(await alertsAfter({ kpNow: 7 })).toBe(1);
   setHour(12);
@@ -47,7 +57,9 @@ test('Kp 4.67, past storms and forecast storms do not alert', async () => {
 });
 
 test('an old reading does not alert', async () => {
-  expect(await alertsAfter({ kpNow: 8, fetchedAt: toIso(Date.now() - 8 * HOUR_MS) })).toBe(0);
+  expect(
+    await alertsAfter({ kpNow: 8, fetchedAt: toIso(Date.now() - 8 * HOUR_MS) }),
+  ).toBe(0);
 });
 
 test('sample data does not alert, at any threshold', async () => {

@@ -3,16 +3,16 @@ import {
   geomagneticLatitudeDeg,
   isKpCurrent,
 } from '@/astro/aurora';
+import { HOUR_MS } from '@/astro/constants';
 import type { LatLon } from '@/astro/types';
 import type { KpReading, KpReport } from '@/formats/kp';
 import { CHANCE_NAMES, describeKp, formatKp } from '@/helpers/kp';
-
-import { HOUR_MS } from '@/astro/constants';
 import { now } from '@/services/clock.service';
-import { useNotificationPermissionStore } from '@/stores/reminders.store';
 import { useLocationStore } from '@/stores/location.store';
+import { useNotificationPermissionStore } from '@/stores/reminders.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useAuroraAlertStore } from '@/stores/space-weather.store';
+
 import { refreshFeed } from './feed';
 import type { LiveData } from './live-feed';
 import { liveData } from './live-feed';
@@ -47,7 +47,11 @@ export const describeStorm = (
 });
 
 const alertIfDue = async (): Promise<void> => {
-  const storm = stormIn(liveData(kpFeed), useSettingsStore.getState().kpThreshold, now());
+  const storm = stormIn(
+    liveData(kpFeed),
+    useSettingsStore.getState().kpThreshold,
+    now(),
+  );
   const alertedAtMs = useAuroraAlertStore.getState().alertedAtMs ?? -Infinity;
   // The distance either way, so that a clock that was once far ahead cannot silence alerts.
   if (!storm || Math.abs(now() - alertedAtMs) < ALERT_GAP_MS) return;
@@ -62,7 +66,8 @@ const alertIfDue = async (): Promise<void> => {
 let lastCheck = Promise.resolve();
 
 /** One at a time, or two could both find the alert due. One that the system refuses is tried at the next check. */
-const checkAurora = (): Promise<void> => (lastCheck = lastCheck.then(alertIfDue).catch(() => {}));
+const checkAurora = (): Promise<void> =>
+  (lastCheck = lastCheck.then(alertIfDue).catch(() => {}));
 
 /** Fetches Kp if it is due, and alerts if it calls for that. Needs restored stores, but no screen. */
 export const refreshAurora = async (): Promise<void> => {
@@ -74,8 +79,13 @@ export const watchAurora = (): (() => void) => {
   const check = (): void => void checkAurora();
   const stops = [
     kpFeed.subscribe(check),
-    useSettingsStore.subscribe((settings, before) => settings.kpThreshold !== before.kpThreshold && check()),
-    useNotificationPermissionStore.subscribe(({ permission }, before) => permission !== before.permission && check()),
+    useSettingsStore.subscribe(
+      (settings, before) =>
+        settings.kpThreshold !== before.kpThreshold && check(),
+    ),
+    useNotificationPermissionStore.subscribe(
+      ({ permission }, before) => permission !== before.permission && check(),
+    ),
   ];
   check();
   return () => stops.forEach((stop) => stop());

@@ -15,10 +15,14 @@ import { getLaunches } from './launches';
 import { getSpaceWeather } from './space-weather';
 
 // Node's build of axios, since Jest has no XMLHttpRequest, and less patience with a silent server.
-jest.mock('axios', () => jest.requireActual('../../node_modules/axios/dist/node/axios.cjs'));
+jest.mock('axios', () =>
+  jest.requireActual('../../node_modules/axios/dist/node/axios.cjs'),
+);
 jest.mock('@/services/http.service', () => ({
   download: (url: string, limits: { maxBytes: number }) =>
-    jest.requireActual('@/services/http.service').download(url, { maxBytes: limits.maxBytes, silenceMs: 1500 }),
+    jest
+      .requireActual('@/services/http.service')
+      .download(url, { maxBytes: limits.maxBytes, silenceMs: 1500 }),
 }));
 
 type Answer = (response: ServerResponse) => void;
@@ -46,31 +50,67 @@ afterEach(() => {
 const FAILURES: [string, Answer, RegExp][] = [
   ['slow', () => {}, /sent nothing/],
   ['403', (response) => response.writeHead(403).end('No'), /refused/],
-  ['429', (response) => response.writeHead(429, { 'Retry-After': '900' }).end('{"detail":"Throttled"}'), /too many requests/],
+  [
+    '429',
+    (response) =>
+      response
+        .writeHead(429, { 'Retry-After': '900' })
+        .end('{"detail":"Throttled"}'),
+    /too many requests/,
+  ],
   ['HTML', (response) => response.end('<html>Sign in</html>'), /web page/],
-  ['cut-off', (response) => response.writeHead(200, { 'Content-Length': 999 }).write('[{"a', () => response.destroy()), /cut off/],
+  [
+    'cut-off',
+    (response) =>
+      response
+        .writeHead(200, { 'Content-Length': 999 })
+        .write('[{"a', () => response.destroy()),
+    /cut off/,
+  ],
   ['empty', (response) => response.end(), /empty/],
   ['empty-list', (response) => response.end('[]'), /lists no/],
-  ['oversized', (response) => response.end(Buffer.alloc(10.1e6, ' ')), /larger than/],
+  [
+    'oversized',
+    (response) => response.end(Buffer.alloc(10.1e6, ' ')),
+    /larger than/,
+  ],
 ];
 
 describe.each([
   ['launches', launchReply(), getLaunches],
-  ['kp', kpReply(3), async (reason?: RefreshReason) => (await getSpaceWeather(reason)).kp],
-  ['solarWind', windReply(), async (reason?: RefreshReason) => (await getSpaceWeather(reason)).wind],
+  [
+    'kp',
+    kpReply(3),
+    async (reason?: RefreshReason) => (await getSpaceWeather(reason)).kp,
+  ],
+  [
+    'solarWind',
+    windReply(),
+    async (reason?: RefreshReason) => (await getSpaceWeather(reason)).wind,
+  ],
   ['crew', crewReply(), getCrew],
 ])('%s', (name, reply, get) => {
   test('is a sample without an address', async () => {
     expect(await get()).toEqual({ isSample: true, data: expect.anything() });
   });
 
-  test.each(FAILURES)('keeps its cache and its age after a %s reply', async (_, failure, cause) => {
-    connect(name, reply);
-    const before = await get();
-    expect(before).toEqual({ isSample: false, data: expect.anything(), updatedAtMs: expect.any(Number) });
-    answer = failure;
-    expect(await get('user')).toEqual({ ...before, error: expect.stringMatching(cause) });
-  });
+  test.each(FAILURES)(
+    'keeps its cache and its age after a %s reply',
+    async (_, failure, cause) => {
+      connect(name, reply);
+      const before = await get();
+      expect(before).toEqual({
+        isSample: false,
+        data: expect.anything(),
+        updatedAtMs: expect.any(Number),
+      });
+      answer = failure;
+      expect(await get('user')).toEqual({
+        ...before,
+        error: expect.stringMatching(cause),
+      });
+    },
+  );
 });
 
 test('launches are fetched once an hour, unless the cache is lost', async () => {
@@ -81,7 +121,11 @@ test('launches are fetched once an hour, unless the cache is lost', async () => 
     await getLaunches();
     return server.requests.length;
   };
-  expect([await requestsAt(0), await requestsAt(59), await requestsAt(60)]).toEqual([1, 1, 2]);
+  expect([
+    await requestsAt(0),
+    await requestsAt(59),
+    await requestsAt(60),
+  ]).toEqual([1, 1, 2]);
   useLaunchesStore.setState({ launches: null });
   expect(await requestsAt(61)).toBe(3);
 });

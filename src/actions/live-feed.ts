@@ -21,15 +21,18 @@ interface LiveFeedParts<Data> extends Pick<Feed, 'maxAgeMs' | 'maxBytes'> {
 
 export type LiveFeed<Data> = Feed & LiveFeedParts<Data>;
 
-export const liveFeed = <Data>(parts: LiveFeedParts<Data>): LiveFeed<Data> => ({
-  ...parts,
-  url: () => addressOf(parts.key),
-  accept: ({ body }) => parts.store(strFromU8(body)),
+export const liveFeed = <Data>(parts: LiveFeedParts<Data>): LiveFeed<Data> => {
+  const feed: LiveFeed<Data> = {
+    ...parts,
+    url: () => addressOf(parts.key),
+    accept: ({ body }) => parts.store(strFromU8(body)),
+  };
   // A cache that was dropped is fetched again at once, whatever the feed's status says.
-  get maxAgeMs() {
-    return parts.cached() ? parts.maxAgeMs : 0;
-  },
-});
+  // Babel would evaluate a getter written beside the spread only once.
+  return Object.defineProperty(feed, 'maxAgeMs', {
+    get: () => (parts.cached() ? parts.maxAgeMs : 0),
+  });
+};
 
 export interface LiveData<Data> {
   /** Null until an address has given its first reply. */

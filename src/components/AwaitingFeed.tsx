@@ -19,7 +19,10 @@ export const AwaitingFeed = ({ what, hasFailed }: AwaitingFeedProps) => {
       icon="cloud-off-outline"
       title={`No ${what} yet`}
       text="Check your connection and the address."
-      action={{ label: 'Data sources', onPress: () => router.push('/data-sources') }}
+      action={{
+        label: 'Data sources',
+        onPress: () => router.push('/data-sources'),
+      }}
     />
   ) : (
     <View className="py-10">

@@ -4,7 +4,13 @@ import { formatCountdown, formatLaunchTime, upcomingFirst } from './launches';
 import { timeFormat } from './times';
 
 const launch: Launch = {
-  id: 'a', name: 'A', netTime: '2026-10-01T00:00:00.000Z', precision: 'minute', status: 'go', provider: 'P', padName: 'Pad',
+  id: 'a',
+  name: 'A',
+  netTime: '2026-10-01T00:00:00.000Z',
+  precision: 'minute',
+  status: 'go',
+  provider: 'P',
+  padName: 'Pad',
 };
 const netMs = Date.parse(launch.netTime);
 
@@ -17,10 +23,20 @@ test.each([
   ['half', 'Second half of 2026'],
   ['year', '2026'],
   ['decade', '2020s'],
-] as const)('known to the %s, a launch reads "%s" in California', (precision, text) => {
-  expect(formatLaunchTime({ ...launch, precision }, timeFormat('America/Los_Angeles'))).toBe(text);
-  expect(formatCountdown({ ...launch, precision }, 0) === null).toBe(precision !== 'minute');
-});
+] as const)(
+  'known to the %s, a launch reads "%s" in California',
+  (precision, text) => {
+    expect(
+      formatLaunchTime(
+        { ...launch, precision },
+        timeFormat('America/Los_Angeles'),
+      ),
+    ).toBe(text);
+    expect(formatCountdown({ ...launch, precision }, 0) === null).toBe(
+      precision !== 'minute',
+    );
+  },
+);
 
 test.each([
   ['go', -90_061, 'T− 1 d 01:01:01'],
@@ -31,10 +47,17 @@ test.each([
   ['inFlight', 86_400, 'Awaiting news'],
   ['failure', 7200, 'Flew 2 h ago'],
 ] as const)('%s at %d s reads "%s"', (status, seconds, text) => {
-  expect(formatCountdown({ ...launch, status }, netMs + seconds * 1000)).toBe(text);
+  expect(formatCountdown({ ...launch, status }, netMs + seconds * 1000)).toBe(
+    text,
+  );
 });
 
 test('launches that are over go last, but a month is not over on its second day', () => {
-  const launches: Launch[] = [launch, { ...launch, id: 'b', precision: 'month' }];
-  expect(upcomingFirst(launches, netMs + 86_400_000).map(({ id }) => id)).toEqual(['b', 'a']);
+  const launches: Launch[] = [
+    launch,
+    { ...launch, id: 'b', precision: 'month' },
+  ];
+  expect(
+    upcomingFirst(launches, netMs + 86_400_000).map(({ id }) => id),
+  ).toEqual(['b', 'a']);
 });

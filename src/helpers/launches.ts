@@ -114,19 +114,27 @@ export const upcomingFirst = (launches: Launch[], nowMs: number): Launch[] => [
 /** The busiest first. */
 export const providersOf = (launches: Launch[]): string[] => {
   const counts = new Map<string, number>();
-  for (const { provider } of launches) counts.set(provider, (counts.get(provider) ?? 0) + 1);
+  for (const { provider } of launches)
+    counts.set(provider, (counts.get(provider) ?? 0) + 1);
   return [...counts].sort((a, b) => b[1] - a[1]).map(([provider]) => provider);
 };
 
 const CALENDAR_ENTRY_MS = 30 * MINUTE_MS;
 
-export const launchCalendarEntry = (launch: Launch, isSample: boolean): CalendarEntry => ({
+export const launchCalendarEntry = (
+  launch: Launch,
+  isSample: boolean,
+): CalendarEntry => ({
   title: `${isSample ? 'Sample launch' : 'Launch'}: ${launch.name}`,
   start: launch.netTime,
   end: Date.parse(launch.netTime) + CALENDAR_ENTRY_MS,
   notes: [
-    [launch.provider, launch.padName, launch.siteName].filter(Boolean).join(', '),
+    [launch.provider, launch.padName, launch.siteName]
+      .filter(Boolean)
+      .join(', '),
     launch.description,
     `Status: ${LAUNCH_STATUSES[launch.status].label}. Launch times often move, and this entry does not follow them.`,
-  ].filter(Boolean).join('\n\n'),
+  ]
+    .filter(Boolean)
+    .join('\n\n'),
 });

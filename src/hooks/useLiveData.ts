@@ -1,10 +1,7 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
-import { feedStatus } from '@/actions/feed';
 import type { LiveFeed } from '@/actions/live-feed';
 import { MINUTE_MS } from '@/astro/constants';
-import { useFeedsStore } from '@/stores/feeds.store';
-import { useSourcesStore } from '@/stores/sources.store';
 
 import { useFeedStates } from './useFeedStates';
 import { useIsOnScreen } from './useIsOnScreen';

@@ -1,8 +1,8 @@
 import { crewFeed, getCrew } from '@/actions/iss-live';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
-import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { CrewList } from '@/components/iss-live/CrewList';
 import { Stream } from '@/components/iss-live/Stream';
+import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { Screen } from '@/components/Screen';
 import { useKeepFresh, useLiveData } from '@/hooks/useLiveData';
 
@@ -13,7 +13,11 @@ export const IssLive = () => {
     <Screen title="ISS Live">
       <Stream />
       <FeedStatusLine feed={crewFeed} />
-      {crew ? <CrewList crew={crew} /> : <AwaitingFeed what="crews" hasFailed={hasFailed} />}
+      {crew ? (
+        <CrewList crew={crew} />
+      ) : (
+        <AwaitingFeed what="crews" hasFailed={hasFailed} />
+      )}
     </Screen>
   );
 };

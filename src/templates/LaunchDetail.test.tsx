@@ -1,5 +1,10 @@
 import { launchReply, LIVE_DAY } from '@test/live-replies';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
 import { launchFeed } from '@/actions/launches';
@@ -25,7 +30,9 @@ const tapAddToCalendar = async (granted: boolean) => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse(LIVE_DAY));
   const toast = jest.spyOn(Toast, 'show').mockClear();
   Object.assign(mockCalendar, { granted, createEvent: jest.fn() });
-  useSourcesStore.setState({ addresses: { launches: 'http://127.0.0.1/launches' } });
+  useSourcesStore.setState({
+    addresses: { launches: 'http://127.0.0.1/launches' },
+  });
   launchFeed.store(JSON.stringify(launchReply()));
   await render(<LaunchDetail />);
   await fireEvent.press(screen.getByLabelText('Add to Calendar'));
@@ -36,11 +43,19 @@ const tapAddToCalendar = async (granted: boolean) => {
 test('acceptance 8: Add to Calendar creates an event at the launch time', async () => {
   expect(await tapAddToCalendar(true)).toMatchObject({ type: 'success' });
   expect(mockCalendar.createEvent.mock.calls).toMatchObject([
-    [{ title: 'Launch: Test Rocket | Ocean Survey', startDate: new Date('2026-08-19T14:30:00Z') }],
+    [
+      {
+        title: 'Launch: Test Rocket | Ocean Survey',
+        startDate: new Date('2026-08-19T14:30:00Z'),
+      },
+    ],
   ]);
 });
 
 test('acceptance 8: with calendar permission denied, an error is shown', async () => {
-  expect(await tapAddToCalendar(false)).toMatchObject({ type: 'error', text1: expect.stringContaining('permission was denied') });
+  expect(await tapAddToCalendar(false)).toMatchObject({
+    type: 'error',
+    text1: expect.stringContaining('permission was denied'),
+  });
   expect(mockCalendar.createEvent).not.toHaveBeenCalled();
 });

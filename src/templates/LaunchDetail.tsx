@@ -4,24 +4,35 @@ import { View } from 'react-native';
 import { launchFeed } from '@/actions/launches';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
 import { Badge } from '@/components/Badge';
-import { CalendarButton } from '@/components/reminders/CalendarButton';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { Figure } from '@/components/Figure';
 import { Countdown } from '@/components/launches/Countdown';
 import { LockScreenToggle } from '@/components/launches/LockScreenToggle';
 import { PadMap } from '@/components/launches/PadMap';
+import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
+import { CalendarButton } from '@/components/reminders/CalendarButton';
 import { Screen } from '@/components/Screen';
 import { Txt } from '@/components/Txt';
-import { hasLaunchTime, isLaunchOver, LAUNCH_STATUSES, launchCalendarEntry, splitLaunchName } from '@/helpers/launches';
+import {
+  hasLaunchTime,
+  isLaunchOver,
+  LAUNCH_STATUSES,
+  launchCalendarEntry,
+  splitLaunchName,
+} from '@/helpers/launches';
 import { useFormat } from '@/hooks/useFormat';
 import { useLiveData } from '@/hooks/useLiveData';
 
 export const LaunchDetail = () => {
   const { id } = useLocalSearchParams<{ id: string }>();
   const format = useFormat();
-  const { data: launches, isSample, hasFailed, nowMs } = useLiveData(launchFeed);
+  const {
+    data: launches,
+    isSample,
+    hasFailed,
+    nowMs,
+  } = useLiveData(launchFeed);
   const launch = launches?.find((each) => each.id === id);
 
   if (!launch)
@@ -33,7 +44,10 @@ export const LaunchDetail = () => {
             icon="rocket-outline"
             title="This launch is not on the list"
             text="It may have flown, or moved to a later date."
-            action={{ label: 'See all launches', onPress: () => router.dismissTo('/launches') }}
+            action={{
+              label: 'See all launches',
+              onPress: () => router.dismissTo('/launches'),
+            }}
           />
         ) : (
           <AwaitingFeed what="launches" hasFailed={hasFailed} />
@@ -54,10 +68,18 @@ export const LaunchDetail = () => {
           <Badge {...LAUNCH_STATUSES[launch.status]} />
           <Countdown large launch={launch} />
         </View>
-        {isTimed && windowEnd && windowEnd > netTime && <Figure label="Window closes" value={format.dayTime(windowEnd)} />}
-        {canCountDown && <CalendarButton entry={launchCalendarEntry(launch, isSample)} />}
+        {isTimed && windowEnd && windowEnd > netTime && (
+          <Figure label="Window closes" value={format.dayTime(windowEnd)} />
+        )}
+        {canCountDown && (
+          <CalendarButton entry={launchCalendarEntry(launch, isSample)} />
+        )}
         <LockScreenToggle launchId={launch.id} canCountDown={canCountDown} />
-        {!isTimed && <Txt variant="label">A countdown and a calendar entry need a launch time.</Txt>}
+        {!isTimed && (
+          <Txt variant="label">
+            A countdown and a calendar entry need a launch time.
+          </Txt>
+        )}
       </Card>
       <PadMap launch={launch} />
       <Card title="Mission">

@@ -7,8 +7,8 @@ import { getLaunches, launchFeed } from '@/actions/launches';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
-import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { LaunchRow } from '@/components/launches/LaunchRow';
+import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { Screen } from '@/components/Screen';
 import { providersOf, upcomingFirst } from '@/helpers/launches';
 import { useFormat } from '@/hooks/useFormat';
@@ -27,30 +27,49 @@ export const Launches = () => {
   return (
     <Screen isTab title="Launches" subtitle={format.zone(nowMs)} layout="list">
       <FlashList
-        data={launches.filter((launch) => !provider || launch.provider === provider)}
+        data={launches.filter(
+          (launch) => !provider || launch.provider === provider,
+        )}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <LaunchRow launch={item} isSample={isSample} />}
+        renderItem={({ item }) => (
+          <LaunchRow launch={item} isSample={isSample} />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
         ListHeaderComponent={
           <View className="gap-2 pb-2 pt-1">
             <View className="flex-row flex-wrap gap-2">
-              <Button className="grow" icon="aurora" label="Space Weather" onPress={() => router.push('/space-weather')} />
-              <Button className="grow" icon="space-station" label="ISS Live" onPress={() => router.push('/iss-live')} />
+              <Button
+                className="grow"
+                icon="aurora"
+                label="Space Weather"
+                onPress={() => router.push('/space-weather')}
+              />
+              <Button
+                className="grow"
+                icon="space-station"
+                label="ISS Live"
+                onPress={() => router.push('/iss-live')}
+              />
             </View>
             <FeedStatusLine feed={launchFeed} />
             {providers.length > 1 && (
               <Choice
                 scrolls
                 label="Provider"
-                options={[{ value: null, label: 'All' }, ...providers.map((name) => ({ value: name, label: name }))]}
+                options={[
+                  { value: null, label: 'All' },
+                  ...providers.map((name) => ({ value: name, label: name })),
+                ]}
                 value={provider}
                 onChange={setChosen}
               />
             )}
           </View>
         }
-        ListEmptyComponent={<AwaitingFeed what="launches" hasFailed={hasFailed} />}
+        ListEmptyComponent={
+          <AwaitingFeed what="launches" hasFailed={hasFailed} />
+        }
       />
     </Screen>
   );

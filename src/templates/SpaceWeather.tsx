@@ -24,18 +24,33 @@ export const SpaceWeather = () => {
   return (
     <Screen title="Space Weather" subtitle={format.zone(nowMs)}>
       <FeedStatusLine feed={kpFeed} />
-      {measured && <KpNowCard reading={measured} isSample={isSample} nowMs={nowMs} />}
+      {measured && (
+        <KpNowCard reading={measured} isSample={isSample} nowMs={nowMs} />
+      )}
       {report ? (
         <>
-          <AuroraCard kp={measured && isKpCurrent(measured.time, nowMs) ? measured.kp : null} aside={sampleBadge} />
+          <AuroraCard
+            kp={
+              measured && isKpCurrent(measured.time, nowMs) ? measured.kp : null
+            }
+            aside={sampleBadge}
+          />
           {!isSample && <AlertAccess />}
-          <KpForecastCard forecast={report.forecast} nowMs={nowMs} aside={sampleBadge} />
+          <KpForecastCard
+            forecast={report.forecast}
+            nowMs={nowMs}
+            aside={sampleBadge}
+          />
         </>
       ) : (
         <AwaitingFeed what="Kp values" hasFailed={hasFailed} />
       )}
       <Card title="Solar wind" testID="solar-wind">
-        {wind.data ? <SolarWindChart readings={wind.data} /> : <AwaitingFeed what="wind speeds" hasFailed={wind.hasFailed} />}
+        {wind.data ? (
+          <SolarWindChart readings={wind.data} />
+        ) : (
+          <AwaitingFeed what="wind speeds" hasFailed={wind.hasFailed} />
+        )}
         <FeedStatusLine feed={windFeed} />
       </Card>
     </Screen>

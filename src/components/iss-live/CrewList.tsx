@@ -1,10 +1,11 @@
+import { View } from 'react-native';
+
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Txt } from '@/components/Txt';
 import type { CrewMember } from '@/formats/crew';
 import { groupByCraft } from '@/formats/crew';
 import { formatCount } from '@/helpers/figures';
-import { View } from 'react-native';
 
 interface CrewListProps {
   crew: CrewMember[];
@@ -16,11 +17,20 @@ export const CrewList = ({ crew }: CrewListProps) =>
       key={craft}
       testID={`crew-${craft}`}
       title={craft}
-      aside={<Txt variant="label">{formatCount(members.length, 'person', 'people')}</Txt>}
+      aside={
+        <Txt variant="label">
+          {formatCount(members.length, 'person', 'people')}
+        </Txt>
+      }
     >
       <View>
         {members.map(({ name, detail }) => (
-          <ListRow key={name} icon="account-outline" title={name} subtitle={detail} />
+          <ListRow
+            key={name}
+            icon="account-outline"
+            title={name}
+            subtitle={detail}
+          />
         ))}
       </View>
     </Card>

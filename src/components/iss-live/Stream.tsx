@@ -1,9 +1,8 @@
-import { openURL } from 'expo-linking';
 import { useNetworkState } from 'expo-network';
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 
 import { getStreamUrl, isPlaylistUrl } from '@/actions/iss-live';
 import { Card } from '@/components/Card';
@@ -23,7 +22,9 @@ const Placeholder = (props: ComponentProps<typeof EmptyState>) => (
 );
 
 const openInBrowser = (url: string): void =>
-  void openURL(url).catch(() => showError('No browser could open the video address.'));
+  void Linking.openURL(url).catch(() =>
+    showError('No browser could open the video address.'),
+  );
 
 /** The player, or the reason why there is none. */
 export const Stream = () => {
@@ -40,11 +41,20 @@ export const Stream = () => {
         icon="video-off-outline"
         title="Video is offline"
         text="Set the address of a stream to watch it here."
-        action={{ label: 'Set address', onPress: () => router.push('/data-sources') }}
+        action={{
+          label: 'Set address',
+          onPress: () => router.push('/data-sources'),
+        }}
       />
     );
   if (isOffline)
-    return <Placeholder icon="wifi-off" title="Video is offline" text="This device has no connection." />;
+    return (
+      <Placeholder
+        icon="wifi-off"
+        title="Video is offline"
+        text="This device has no connection."
+      />
+    );
   if (!isPlaylistUrl(url))
     return (
       <Placeholder
@@ -56,7 +66,11 @@ export const Stream = () => {
     );
   if (redMode && !CAN_FILTER_RED)
     return (
-      <Placeholder icon="video-off-outline" title="Video is off in red mode" text="This version of Android cannot tint it." />
+      <Placeholder
+        icon="video-off-outline"
+        title="Video is off in red mode"
+        text="This version of Android cannot tint it."
+      />
     );
   if (failedUrl === url)
     return (
@@ -68,5 +82,9 @@ export const Stream = () => {
       />
     );
   // A paused player would go on downloading, so a hidden screen has none.
-  return isOnScreen ? <StreamPlayer key={url} url={url} onFail={fail} /> : <View className="aspect-video rounded-xl bg-well" />;
+  return isOnScreen ? (
+    <StreamPlayer key={url} url={url} onFail={fail} />
+  ) : (
+    <View className="aspect-video rounded-xl bg-well" />
+  );
 };

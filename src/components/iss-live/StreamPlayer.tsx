@@ -36,7 +36,10 @@ export const StreamPlayer = ({ url, onFail }: StreamPlayerProps) => {
   }, [hasStarted, onFail]);
 
   return (
-    <View testID="stream-player" className="aspect-video overflow-hidden rounded-xl bg-well">
+    <View
+      testID="stream-player"
+      className="aspect-video overflow-hidden rounded-xl bg-well"
+    >
       {/* The system's full screen and Android's default surface would both escape the red tint. */}
       <VideoView
         player={player}

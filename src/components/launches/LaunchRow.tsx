@@ -20,13 +20,17 @@ export const LaunchRow = ({ launch, isSample }: LaunchRowProps) => {
     <Pressable
       role="button"
       testID="launch-row"
-      onPress={() => router.push({ pathname: '/launch/[id]', params: { id: launch.id } })}
+      onPress={() =>
+        router.push({ pathname: '/launch/[id]', params: { id: launch.id } })
+      }
       className="mb-3 active:opacity-70"
     >
       <Card>
         <View>
           <Txt variant="heading">{mission}</Txt>
-          <Txt variant="label">{[rocket, launch.provider].filter(Boolean).join(' · ')}</Txt>
+          <Txt variant="label">
+            {[rocket, launch.provider].filter(Boolean).join(' · ')}
+          </Txt>
         </View>
         <View className="flex-row flex-wrap items-end justify-between gap-2">
           <View className="shrink">

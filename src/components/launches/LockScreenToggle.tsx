@@ -8,8 +8,13 @@ interface LockScreenToggleProps {
   canCountDown: boolean;
 }
 
-export const LockScreenToggle = ({ launchId, canCountDown }: LockScreenToggleProps) => {
-  const isFollowed = useFollowedLaunchesStore(({ ids }) => ids.includes(launchId));
+export const LockScreenToggle = ({
+  launchId,
+  canCountDown,
+}: LockScreenToggleProps) => {
+  const isFollowed = useFollowedLaunchesStore(({ ids }) =>
+    ids.includes(launchId),
+  );
   return (
     <Toggle
       label="Lock Screen countdown"

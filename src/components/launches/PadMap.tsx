@@ -11,7 +11,9 @@ interface PadMapProps {
 
 const SPAN_KM = 400;
 
-export const PadMap = ({ launch: { padLat, padLon, padName } }: PadMapProps) => {
+export const PadMap = ({
+  launch: { padLat, padLon, padName },
+}: PadMapProps) => {
   const view = useMemo(() => {
     if (padLat === undefined || padLon === undefined) return null;
     const at = { lat: padLat, lon: padLon };
@@ -24,7 +26,11 @@ export const PadMap = ({ launch: { padLat, padLon, padName } }: PadMapProps) => 
     <OfflineMap label="Map of the launch pad" height={240} {...view} />
   ) : (
     <Card>
-      <EmptyState icon="map-marker-off-outline" title="No map" text="The source gives no place on Earth for this pad." />
+      <EmptyState
+        icon="map-marker-off-outline"
+        title="No map"
+        text="The source gives no place on Earth for this pad."
+      />
     </Card>
   );
 };

@@ -5,7 +5,9 @@ import { useNotificationPermissionStore } from '@/stores/reminders.store';
 
 /** Offers the permission that aurora alerts need. They show at once, so exact alarms do not matter. */
 export const AlertAccess = () => {
-  const permission = useNotificationPermissionStore((state) => state.permission);
+  const permission = useNotificationPermissionStore(
+    (state) => state.permission,
+  );
   if (permission === 'denied') return <NotificationAccess />;
   return permission === 'undetermined' ? (
     <Notice

@@ -15,23 +15,41 @@ interface AuroraCardProps {
 }
 
 const describeNeed = (kp: number): string =>
-  kp > 9 ? 'Beyond Kp 9' : kp === 0 ? 'Any Kp' : `Kp ${formatNumber(Math.ceil(kp * 10) / 10, 1)}`;
+  kp > 9
+    ? 'Beyond Kp 9'
+    : kp === 0
+      ? 'Any Kp'
+      : `Kp ${formatNumber(Math.ceil(kp * 10) / 10, 1)}`;
 
 export const AuroraCard = ({ kp, aside }: AuroraCardProps) => {
   const location = useLocationStore((state) => state.location);
-  const outlook = location && auroraOutlook(kp ?? 0, geomagneticLatitudeDeg(location));
+  const outlook =
+    location && auroraOutlook(kp ?? 0, geomagneticLatitudeDeg(location));
   return (
     <Card title="Aurora" aside={aside}>
       {outlook ? (
         <>
           <Figure
             label="Chance where you are"
-            value={kp === null ? 'Needs a current Kp' : CHANCE_NAMES[outlook.chance]}
+            value={
+              kp === null ? 'Needs a current Kp' : CHANCE_NAMES[outlook.chance]
+            }
             tone={kp !== null && outlook.chance !== 'low' ? 'accent' : 'ink'}
           />
-          <Figure label="Your geomagnetic latitude" value={formatLatitude(outlook.geomagneticLatDeg, 1)} />
-          {kp !== null && <Figure label="Edge of the oval" value={formatDegrees(outlook.ovalEdgeDeg, 1)} />}
-          <Figure label="High chance from" value={describeNeed(outlook.kpForHighChance)} />
+          <Figure
+            label="Your geomagnetic latitude"
+            value={formatLatitude(outlook.geomagneticLatDeg, 1)}
+          />
+          {kp !== null && (
+            <Figure
+              label="Edge of the oval"
+              value={formatDegrees(outlook.ovalEdgeDeg, 1)}
+            />
+          )}
+          <Figure
+            label="High chance from"
+            value={describeNeed(outlook.kpForHighChance)}
+          />
         </>
       ) : (
         <NeedsLocation what="Aurora chances" />

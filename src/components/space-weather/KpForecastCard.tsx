@@ -24,7 +24,11 @@ const LEVELS = [0, 3, 6, 9];
 /** Kp 0 is a value, so it gets a bar too. */
 const LEAST_BAR_HEIGHT = 2;
 
-export const KpForecastCard = ({ forecast, nowMs, aside }: KpForecastCardProps) => {
+export const KpForecastCard = ({
+  forecast,
+  nowMs,
+  aside,
+}: KpForecastCardProps) => {
   const palette = usePalette();
   const format = useFormat();
   const threshold = useSettingsStore((settings) => settings.kpThreshold);
@@ -39,7 +43,10 @@ export const KpForecastCard = ({ forecast, nowMs, aside }: KpForecastCardProps) 
     <Card title="3-day Kp forecast" aside={aside}>
       {peak ? (
         <>
-          <Figure label="Peak" value={`Kp ${formatKp(peak.kp)} · ${format.dayTime(peak.atMs)}`} />
+          <Figure
+            label="Peak"
+            value={`Kp ${formatKp(peak.kp)} · ${format.dayTime(peak.atMs)}`}
+          />
           <TimeChart
             label={`Bar chart of forecast Kp, at most ${formatKp(peak.kp)}`}
             span={{ startMs, endMs }}
@@ -61,13 +68,20 @@ export const KpForecastCard = ({ forecast, nowMs, aside }: KpForecastCardProps) 
                     />
                   );
                 })}
-                <Line p1={{ x: 0, y: y(threshold) }} p2={{ x: x(endMs), y: y(threshold) }} color={palette.muted} strokeWidth={1}>
+                <Line
+                  p1={{ x: 0, y: y(threshold) }}
+                  p2={{ x: x(endMs), y: y(threshold) }}
+                  color={palette.muted}
+                  strokeWidth={1}
+                >
                   <DashPathEffect intervals={[4, 4]} />
                 </Line>
               </>
             )}
           </TimeChart>
-          <Txt variant="caption">The dashed line is your alert threshold, Kp {formatKp(threshold)}.</Txt>
+          <Txt variant="caption">
+            The dashed line is your alert threshold, Kp {formatKp(threshold)}.
+          </Txt>
         </>
       ) : (
         <Txt variant="label">

@@ -19,13 +19,19 @@ const GAP_KP = 0.06;
 
 const pointAt = (kp: number, radius = RADIUS): [number, number] => {
   const angleRad = (kp / 9 - 0.5) * SWEEP_RAD;
-  return [SIZE / 2 + radius * Math.sin(angleRad), SIZE / 2 - radius * Math.cos(angleRad)];
+  return [
+    SIZE / 2 + radius * Math.sin(angleRad),
+    SIZE / 2 - radius * Math.cos(angleRad),
+  ];
 };
 
 /** The dial up to a value, as one arc for each unit of Kp. */
 const arcsTo = (kp: number): string =>
   STEPS.filter((step) => step + GAP_KP < kp)
-    .map((step) => `M${pointAt(step + GAP_KP)} A${RADIUS},${RADIUS} 0 0 1 ${pointAt(Math.min(kp, step + 1 - GAP_KP))}`)
+    .map(
+      (step) =>
+        `M${pointAt(step + GAP_KP)} A${RADIUS},${RADIUS} 0 0 1 ${pointAt(Math.min(kp, step + 1 - GAP_KP))}`,
+    )
     .join(' ');
 
 /** A dial from 0 to 9, with a dot at the alert threshold. */
@@ -36,7 +42,10 @@ export const KpGauge = ({ kp, threshold }: KpGaugeProps) => {
     <View accessible role="img" aria-label={`Kp ${formatKp(kp)} of 9`}>
       <Svg width={SIZE} height={HEIGHT} fill="none" strokeWidth={10}>
         <Path d={arcsTo(9)} stroke={palette.line} />
-        <Path d={arcsTo(kp)} stroke={kp >= threshold ? palette.warning : palette.accent} />
+        <Path
+          d={arcsTo(kp)}
+          stroke={kp >= threshold ? palette.warning : palette.accent}
+        />
         <Circle cx={dotX} cy={dotY} r={2.5} fill={palette.ink} />
       </Svg>
       <View className="absolute inset-x-0 bottom-2 items-center">

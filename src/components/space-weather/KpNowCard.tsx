@@ -16,7 +16,11 @@ interface KpNowCardProps {
   nowMs: number;
 }
 
-export const KpNowCard = ({ reading: { kp, time }, isSample, nowMs }: KpNowCardProps) => {
+export const KpNowCard = ({
+  reading: { kp, time },
+  isSample,
+  nowMs,
+}: KpNowCardProps) => {
   const format = useFormat();
   const threshold = useSettingsStore((settings) => settings.kpThreshold);
   return (
@@ -25,7 +29,11 @@ export const KpNowCard = ({ reading: { kp, time }, isSample, nowMs }: KpNowCardP
         <View className="flex-1 gap-1">
           <Txt variant="label">Geomagnetic activity</Txt>
           <Txt variant="title">{describeKp(kp)}</Txt>
-          <Txt variant="label">{isSample ? 'Sample value' : `Measured from ${format.dayTime(time)}`}</Txt>
+          <Txt variant="label">
+            {isSample
+              ? 'Sample value'
+              : `Measured from ${format.dayTime(time)}`}
+          </Txt>
           {!isKpCurrent(time, nowMs) && (
             <Txt variant="label" tone="warning">
               Out of date

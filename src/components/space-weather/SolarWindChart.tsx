@@ -22,11 +22,16 @@ const LEVEL_STEP = 50;
 export const SolarWindChart = ({ readings }: SolarWindChartProps) => {
   const palette = usePalette();
   const format = useFormat();
-  const kmPerUnit = useSettingsStore(({ units }) => (units === 'metric' ? 1 : KM_PER_MILE));
+  const kmPerUnit = useSettingsStore(({ units }) =>
+    units === 'metric' ? 1 : KM_PER_MILE,
+  );
   const newest = readings.at(-1);
   if (!newest) return null;
 
-  const points = readings.map(({ time, speedKmS }) => ({ atMs: Date.parse(time), speed: speedKmS / kmPerUnit }));
+  const points = readings.map(({ time, speedKmS }) => ({
+    atMs: Date.parse(time),
+    speed: speedKmS / kmPerUnit,
+  }));
   const speeds = points.map(({ speed }) => speed);
   const low = Math.floor(Math.min(...speeds) / LEVEL_STEP) * LEVEL_STEP;
   const high = (Math.floor(Math.max(...speeds) / LEVEL_STEP) + 1) * LEVEL_STEP;
@@ -34,11 +39,17 @@ export const SolarWindChart = ({ readings }: SolarWindChartProps) => {
 
   return (
     <>
-      <Figure label={`Speed, ${format.dayTime(newest.time)}`} value={format.speed(newest.speedKmS, 0)} />
+      <Figure
+        label={`Speed, ${format.dayTime(newest.time)}`}
+        value={format.speed(newest.speedKmS, 0)}
+      />
       {points.length > 1 && (
         <TimeChart
           label={`Line chart of solar-wind speed over a day, from ${format.speed(readings[0]!.speedKmS, 0)} to ${format.speed(newest.speedKmS, 0)}`}
-          span={{ startMs: end.atMs - DAY_MS, endMs: end.atMs + 20 * MINUTE_MS }}
+          span={{
+            startMs: end.atMs - DAY_MS,
+            endMs: end.atMs + 20 * MINUTE_MS,
+          }}
           levels={[low, (low + high) / 2, high]}
           markEveryHours={6}
         >
@@ -47,7 +58,8 @@ export const SolarWindChart = ({ readings }: SolarWindChartProps) => {
               <Path
                 path={points
                   .map(({ atMs, speed }, at) => {
-                    const isJoined = at > 0 && atMs - points[at - 1]!.atMs <= LONGEST_GAP_MS;
+                    const isJoined =
+                      at > 0 && atMs - points[at - 1]!.atMs <= LONGEST_GAP_MS;
                     return `${isJoined ? 'L' : 'M'}${x(atMs).toFixed(1)} ${y(speed).toFixed(1)}`;
                   })
                   .join('')}
@@ -56,7 +68,12 @@ export const SolarWindChart = ({ readings }: SolarWindChartProps) => {
                 strokeJoin="round"
                 color={palette.accent}
               />
-              <Circle cx={x(end.atMs)} cy={y(end.speed)} r={3} color={palette.ink} />
+              <Circle
+                cx={x(end.atMs)}
+                cy={y(end.speed)}
+                r={3}
+                color={palette.ink}
+              />
             </>
           )}
         </TimeChart>

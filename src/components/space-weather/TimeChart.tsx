@@ -1,9 +1,9 @@
+import { TZDate } from '@date-fns/tz';
 import { Canvas, Line } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { TZDate } from '@date-fns/tz';
 import type { Span } from '@/astro/time';
 import { Txt } from '@/components/Txt';
 import { formatNumber } from '@/helpers/figures';
@@ -31,7 +31,11 @@ const HEIGHT = 128;
 const MARGIN = 8;
 const MARK_WIDTH = 44;
 
-const clockMarks = ({ startMs, endMs }: Span, everyHours: number, timeZone: string): number[] => {
+const clockMarks = (
+  { startMs, endMs }: Span,
+  everyHours: number,
+  timeZone: string,
+): number[] => {
   const marks: number[] = [];
   for (let hour = 0; ; hour += everyHours) {
     const atMs = new TZDate(startMs, timeZone).setHours(hour, 0, 0, 0);
@@ -40,14 +44,22 @@ const clockMarks = ({ startMs, endMs }: Span, everyHours: number, timeZone: stri
   }
 };
 
-export const TimeChart = ({ label, span, levels, markEveryHours, children }: TimeChartProps) => {
+export const TimeChart = ({
+  label,
+  span,
+  levels,
+  markEveryHours,
+  children,
+}: TimeChartProps) => {
   const palette = usePalette();
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const { startMs, endMs } = span;
   const [low, high] = [levels[0]!, levels.at(-1)!];
-  const x = (atMs: number): number => ((atMs - startMs) / (endMs - startMs)) * width;
-  const y = (value: number): number => MARGIN + ((high - value) / (high - low)) * (HEIGHT - 2 * MARGIN);
+  const x = (atMs: number): number =>
+    ((atMs - startMs) / (endMs - startMs)) * width;
+  const y = (value: number): number =>
+    MARGIN + ((high - value) / (high - low)) * (HEIGHT - 2 * MARGIN);
 
   const marks = clockMarks(span, markEveryHours, format.timeZone);
 
@@ -55,18 +67,36 @@ export const TimeChart = ({ label, span, levels, markEveryHours, children }: Tim
     <View accessible role="img" aria-label={label} className="flex-row gap-2">
       <View className="justify-between" style={{ height: HEIGHT }}>
         {[...levels].reverse().map((level) => (
-          <Txt key={level} variant="caption" maxFontSizeMultiplier={1} className="text-right">
+          <Txt
+            key={level}
+            variant="caption"
+            maxFontSizeMultiplier={1}
+            className="text-right"
+          >
             {formatNumber(level)}
           </Txt>
         ))}
       </View>
-      <View className="flex-1 pb-4" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        className="flex-1 pb-4"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         <Canvas style={{ height: HEIGHT }}>
           {levels.map((level) => (
-            <Line key={level} p1={{ x: 0, y: y(level) }} p2={{ x: width, y: y(level) }} color={palette.line} />
+            <Line
+              key={level}
+              p1={{ x: 0, y: y(level) }}
+              p2={{ x: width, y: y(level) }}
+              color={palette.line}
+            />
           ))}
           {marks.map((atMs) => (
-            <Line key={atMs} p1={{ x: x(atMs), y: MARGIN }} p2={{ x: x(atMs), y: HEIGHT }} color={palette.line} />
+            <Line
+              key={atMs}
+              p1={{ x: x(atMs), y: MARGIN }}
+              p2={{ x: x(atMs), y: HEIGHT }}
+              color={palette.line}
+            />
           ))}
           {width > 0 && children({ x, y })}
         </Canvas>
@@ -78,7 +108,9 @@ export const TimeChart = ({ label, span, levels, markEveryHours, children }: Tim
             className="absolute bottom-0 text-center"
             style={{ left: x(atMs) - MARK_WIDTH / 2, width: MARK_WIDTH }}
           >
-            {markEveryHours === 24 ? format.pattern(atMs, 'EEE d') : format.time(atMs)}
+            {markEveryHours === 24
+              ? format.pattern(atMs, 'EEE d')
+              : format.time(atMs)}
           </Txt>
         ))}
       </View>
