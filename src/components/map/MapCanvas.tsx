@@ -1,0 +1,153 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Picture,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+} from '@shopify/react-native-skia';
+import { useEffect, useMemo, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import type { MapPoint } from '@/astro/mercator';
+import { toMapLine, toMapPoint } from '@/astro/mercator';
+import { TOWN_FONT_PT } from '@/formats/map-tile';
+import {
+  claimBox,
+  clearLabelSpace,
+  createLabelSpace,
+} from '@/helpers/label-space';
+import { BRIGHTNESS_TO_RED } from '@/helpers/theme';
+import { useCanvasFont } from '@/hooks/useCanvasFont';
+import { usePalette } from '@/hooks/usePalette';
+import { useSettingsStore } from '@/stores/settings.store';
+
+import { drawScaleBar, drawTiles, drawTowns } from './draw-ground';
+import { drawMarkers } from './draw-markers';
+import { drawShape } from './draw-shapes';
+import { CONTROLS_BOX } from './MapControls';
+import type { Pen } from './pen';
+import type { PaintedTile } from './tile-cache';
+import type { MapMarker, MapShape } from './types';
+import type { Viewport } from './viewport';
+
+interface MapCanvasProps {
+  view: DerivedValue<Viewport>;
+  tiles: SharedValue<PaintedTile[]>;
+  spot: SharedValue<MapPoint | undefined>;
+  markers?: MapMarker[];
+  shapes?: MapShape[];
+}
+
+const MAX_LABELS = 250;
+const MAX_LABEL_LETTERS = 30;
+
+/** On phones the garbage collector frees old pictures. It cannot see CanvasKit's memory. */
+const FREES_PICTURES = Platform.OS === 'web';
+
+const shorten = (label: string): string =>
+  label.length > MAX_LABEL_LETTERS
+    ? `${label.slice(0, MAX_LABEL_LETTERS - 1).trimEnd()}…`
+    : label;
+
+/** Draws each frame on the UI thread, so names and markers keep their size through a pinch. */
+export const MapCanvas = ({
+  view,
+  tiles,
+  spot,
+  markers,
+  shapes,
+}: MapCanvasProps) => {
+  const palette = usePalette();
+  const redMode = useSettingsStore((settings) => settings.redMode);
+  const units = useSettingsStore((settings) => settings.units);
+  const loadedFont = useCanvasFont(TOWN_FONT_PT);
+  // Letters snapped to whole points would shiver as the map moves.
+  const font = useMemo(() => {
+    loadedFont?.setSubpixel(true);
+    loadedFont?.setLinearMetrics(true);
+    return loadedFont;
+  }, [loadedFont]);
+
+  const colors = useMemo(
+    () =>
+      Object.fromEntries(
+        Object.entries(palette).map(([name, hex]) => [name, Skia.Color(hex)]),
+      ) as Pen['colors'],
+    [palette],
+  );
+  const placedShapes = useMemo(
+    () =>
+      (shapes ?? []).map(({ points, ...style }) => ({
+        ...style,
+        line: toMapLine(points),
+      })),
+    [shapes],
+  );
+  const placedMarkers = useMemo(
+    () =>
+      (markers ?? []).map(({ at, kind, label: whole = '' }) => {
+        const label = shorten(whole);
+        const labelWidthPt = label && font ? font.measureText(label).width : 0;
+        return { kind, label, labelWidthPt, point: toMapPoint(at) };
+      }),
+    [markers, font],
+  );
+
+  const [pictures] = useState<SkPicture[]>([]);
+  useEffect(
+    () => () => {
+      // The canvas may still have a draw queued.
+      const left = pictures.splice(0);
+      setTimeout(() => left.forEach((old) => old.dispose()), 1000);
+    },
+    [pictures],
+  );
+
+  const picture = useDerivedValue(() => {
+    const recorder = Skia.PictureRecorder();
+    const { width, height } = view.get();
+    const pen: Pen = {
+      canvas: recorder.beginRecording({ x: 0, y: 0, width, height }),
+      paint: Skia.Paint(),
+      space: createLabelSpace(MAX_LABELS),
+      view: view.get(),
+      font,
+      colors,
+    };
+    pen.paint.setStrokeCap(StrokeCap.Round);
+    pen.paint.setStrokeJoin(StrokeJoin.Round);
+    clearLabelSpace(pen.space, width, height);
+    const controls = CONTROLS_BOX;
+    claimBox(
+      pen.space,
+      width - controls.width,
+      0,
+      controls.width,
+      controls.height,
+    );
+
+    // Smoothed edges would show as seams between tiles.
+    const tilePaint = Skia.Paint();
+    tilePaint.setAntiAlias(false);
+    const toRed = redMode
+      ? Skia.ColorFilter.MakeMatrix(BRIGHTNESS_TO_RED)
+      : null;
+    if (toRed) tilePaint.setColorFilter(toRed);
+    drawTiles(pen, tiles.get(), tilePaint);
+    for (const shape of placedShapes) drawShape(pen, shape);
+    drawScaleBar(pen, units);
+    drawMarkers(pen, placedMarkers, spot.get());
+    drawTowns(pen, tiles.get());
+
+    const frame = recorder.finishRecordingAsPicture();
+    for (const used of [recorder, pen.paint, tilePaint, toRed]) used?.dispose();
+    if (FREES_PICTURES && pictures.push(frame) > 2) pictures.shift()!.dispose();
+    return frame;
+  });
+
+  const scene = useMemo(() => <Picture picture={picture} />, [picture]);
+  return <Canvas style={StyleSheet.absoluteFill}>{scene}</Canvas>;
+};

@@ -1,0 +1,92 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { DerivedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { MapPoint } from '@/astro/mercator';
+import { nearestRepeat, worldPt } from '@/astro/mercator';
+
+import type { MapFocus } from './types';
+import type { Camera, MapFrame, Viewport } from './viewport';
+import { cameraFor, limitZoom, viewportOf, zoomAbout } from './viewport';
+
+const GLIDE = { duration: 250 };
+
+export interface MapCamera {
+  view: DerivedValue<Viewport>;
+  /** These three are worklets, and take points. Each stops any glide. */
+  panBy(x: number, y: number): void;
+  fling(xPerS: number, yPerS: number): void;
+  zoomAt(screen: MapPoint, steps: number): void;
+  stepZoom(steps: number): void;
+  glideTo(focus: MapFocus): void;
+}
+
+/** The camera lives in shared values, so moving it renders nothing in React. */
+export const useMapCamera = (frame: MapFrame, start: MapFocus): MapCamera => {
+  const [first] = useState(() => cameraFor(frame, start));
+  const x = useSharedValue(first.x);
+  const y = useSharedValue(first.y);
+  const zoom = useSharedValue(first.zoom);
+  /** Where a glide will end, so that quick presses of a button add up. */
+  const aimedZoom = useSharedValue(first.zoom);
+
+  const current = useCallback((): Viewport => {
+    'worklet';
+    return viewportOf(frame, { x: x.get(), y: y.get(), zoom: zoom.get() });
+  }, [frame, x, y, zoom]);
+
+  const view = useDerivedValue(() =>
+    viewportOf(frame, { x: x.get(), y: y.get(), zoom: zoom.get() }),
+  );
+
+  return useMemo(() => {
+    const jumpTo = (camera: Camera): void => {
+      'worklet';
+      x.set(camera.x);
+      y.set(camera.y);
+      zoom.set(camera.zoom);
+      aimedZoom.set(camera.zoom);
+    };
+    const glideZoom = (to: number): void => {
+      aimedZoom.set(to);
+      zoom.set(withTiming(to, GLIDE));
+    };
+    return {
+      view,
+      panBy: (right, down) => {
+        'worklet';
+        const from = current();
+        const scale = worldPt(from.zoom);
+        jumpTo({
+          x: from.x - right / scale,
+          y: from.y - down / scale,
+          zoom: from.zoom,
+        });
+      },
+      fling: (xPerS, yPerS) => {
+        'worklet';
+        // The factor lets the decay run, and end, in points rather than in widths of the world.
+        const velocityFactor = 1 / worldPt(zoom.get());
+        const decay = { velocityFactor, deceleration: 0.996 };
+        x.set(withDecay({ ...decay, velocity: -xPerS }));
+        y.set(withDecay({ ...decay, velocity: -yPerS }));
+      },
+      zoomAt: (screen, steps) => {
+        'worklet';
+        jumpTo(zoomAbout(current(), screen, steps));
+      },
+      stepZoom: (steps) => glideZoom(limitZoom(frame, aimedZoom.get() + steps)),
+      glideTo: (focus) => {
+        const to = cameraFor(frame, focus);
+        x.set(withTiming(nearestRepeat(to.x, x.get()), GLIDE));
+        y.set(withTiming(to.y, GLIDE));
+        glideZoom(to.zoom);
+      },
+    };
+  }, [frame, view, current, x, y, zoom, aimedZoom]);
+};

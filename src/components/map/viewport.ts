@@ -1,0 +1,130 @@
+import type { MapPoint } from '@/astro/mercator';
+import {
+  nearestRepeat,
+  parallelKm,
+  TILE_PT,
+  toMapPoint,
+  worldPt,
+} from '@/astro/mercator';
+
+import type { MapFocus, MapInset } from './types';
+
+/** About 2 km across a phone at the equator. */
+const MAX_ZOOM = 15;
+const MIN_ZOOM = 1;
+
+/** Tiles this close to the edge are made before they show. */
+const MARGIN_PT = 48;
+
+export interface MapFrame {
+  width: number;
+  height: number;
+  inset: MapInset;
+}
+
+/** `x` and `y` are the ground in the middle of the part that no panel covers. */
+export interface Camera extends MapPoint {
+  zoom: number;
+}
+
+export type Viewport = MapFrame & Camera;
+
+/** Columns are not wrapped: they run on past the date line. */
+export interface TileRange {
+  z: number;
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export const middleOf = ({ width, height, inset }: MapFrame): MapPoint => {
+  'worklet';
+  return { x: (width + inset.left) / 2, y: (height - inset.bottom) / 2 };
+};
+
+export const limitZoom = (frame: MapFrame, zoom: number): number => {
+  'worklet';
+  const filling = Math.log2(Math.max(frame.width, frame.height) / TILE_PT);
+  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, filling, zoom));
+};
+
+/** Keeps the map's top and bottom edges out of sight. */
+export const viewportOf = (frame: MapFrame, camera: Camera): Viewport => {
+  'worklet';
+  const zoom = limitZoom(frame, camera.zoom);
+  const edge = middleOf(frame).y / worldPt(zoom);
+  const y = Math.max(edge, Math.min(1 - edge, camera.y));
+  return { ...frame, x: camera.x, y, zoom };
+};
+
+export const toScreen = (view: Viewport, point: MapPoint): MapPoint => {
+  'worklet';
+  const middle = middleOf(view);
+  const scale = worldPt(view.zoom);
+  return {
+    x: middle.x + (point.x - view.x) * scale,
+    y: middle.y + (point.y - view.y) * scale,
+  };
+};
+
+/** Like `toScreen`, for the repeat of the point that is nearest the middle. */
+export const toScreenNearest = (view: Viewport, point: MapPoint): MapPoint => {
+  'worklet';
+  return toScreen(view, { x: nearestRepeat(point.x, view.x), y: point.y });
+};
+
+export const fromScreen = (view: Viewport, screen: MapPoint): MapPoint => {
+  'worklet';
+  const middle = middleOf(view);
+  const scale = worldPt(view.zoom);
+  return {
+    x: view.x + (screen.x - middle.x) / scale,
+    y: view.y + (screen.y - middle.y) / scale,
+  };
+};
+
+/** The camera after a zoom that holds the ground under `screen` still. */
+export const zoomAbout = (
+  view: Viewport,
+  screen: MapPoint,
+  steps: number,
+): Camera => {
+  'worklet';
+  const zoom = limitZoom(view, view.zoom + steps);
+  const held = fromScreen(view, screen);
+  const shrink = 2 ** (view.zoom - zoom);
+  return {
+    x: held.x + (view.x - held.x) * shrink,
+    y: held.y + (view.y - held.y) * shrink,
+    zoom,
+  };
+};
+
+export const tilesInView = (view: Viewport): TileRange => {
+  'worklet';
+  const z = Math.round(view.zoom);
+  const side = 2 ** z;
+  const first = fromScreen(view, { x: -MARGIN_PT, y: -MARGIN_PT });
+  const last = fromScreen(view, {
+    x: view.width + MARGIN_PT,
+    y: view.height + MARGIN_PT,
+  });
+  return {
+    z,
+    left: Math.floor(first.x * side),
+    right: Math.floor(last.x * side),
+    top: Math.max(0, Math.floor(first.y * side)),
+    bottom: Math.min(side - 1, Math.floor(last.y * side)),
+  };
+};
+
+export const cameraFor = (frame: MapFrame, focus: MapFocus): Camera => {
+  const center = toMapPoint(focus.center);
+  const sidePt = Math.min(
+    frame.width - frame.inset.left,
+    frame.height - frame.inset.bottom,
+  );
+  const wholePt = (Math.max(1, sidePt) * parallelKm(center.y)) / focus.spanKm;
+  return { ...center, zoom: limitZoom(frame, Math.log2(wholePt / TILE_PT)) };
+};
