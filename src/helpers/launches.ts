@@ -62,7 +62,7 @@ export const formatLaunchTime = (
   const { netTime, precision } = launch;
   const period = periodOf(launch);
   if (!period)
-    return `${format.dayTime(netTime)}${precision === 'hour' ? ' or so' : ''}`;
+    return `${precision === 'hour' ? 'Around ' : ''}${format.dayTime(netTime)}`;
   // The placeholder is midnight UTC, which another zone could move into the wrong month.
   const text = timeFormat('UTC').pattern(netTime, period.pattern);
   if (precision === 'half')

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { launchFeed } from '@/actions/launches';
 import { AwaitingFeed } from '@/components/AwaitingFeed';
@@ -25,6 +25,7 @@ import { useLiveData } from '@/hooks/useLiveData';
 
 export const LaunchDetail = () => {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { width, fontScale } = useWindowDimensions();
   const format = useFormat();
   const {
     data: launches,
@@ -65,7 +66,7 @@ export const LaunchDetail = () => {
       <Card>
         <View className="items-start gap-1">
           <Badge {...LAUNCH_STATUSES[launch.status]} />
-          <Countdown large launch={launch} />
+          <Countdown large={width / fontScale >= 360} launch={launch} />
         </View>
         {isTimed && windowEnd && windowEnd > netTime && (
           <Figure label="Window closes" value={format.dayTime(windowEnd)} />

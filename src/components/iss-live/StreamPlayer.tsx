@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { SECOND_MS } from '@/astro/constants';
 import { usePalette } from '@/hooks/usePalette';
@@ -13,9 +13,12 @@ interface StreamPlayerProps {
 }
 
 const LONGEST_START_MS = 20 * SECOND_MS;
+/** Room for the header and the home bar, so that the controls show in landscape. */
+const CHROME_HEIGHT = 100;
 
 export const StreamPlayer = ({ url, onFail }: StreamPlayerProps) => {
   const palette = usePalette();
+  const { height } = useWindowDimensions();
   const redMode = useSettingsStore((settings) => settings.redMode);
   const [hasStarted, setHasStarted] = useState(false);
   const player = useVideoPlayer({ uri: url, contentType: 'hls' }, (created) => {
@@ -38,7 +41,8 @@ export const StreamPlayer = ({ url, onFail }: StreamPlayerProps) => {
   return (
     <View
       testID="stream-player"
-      className="aspect-video overflow-hidden rounded-xl bg-well"
+      className="aspect-video w-full self-center overflow-hidden rounded-xl bg-well"
+      style={{ maxWidth: (height - CHROME_HEIGHT) * (16 / 9) }}
     >
       {/* The system's full screen and Android's default surface would both escape the red tint. */}
       <VideoView
