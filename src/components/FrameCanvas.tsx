@@ -94,7 +94,7 @@ export const FrameCanvas = ({ open, supersample }: FrameCanvasProps) => {
       }}
     >
       {size && (
-        <Canvas
+        <View
           style={{
             position: 'absolute',
             width: size.width * fineness,
@@ -103,8 +103,8 @@ export const FrameCanvas = ({ open, supersample }: FrameCanvasProps) => {
             transform: [{ scale: 1 / fineness }],
           }}
         >
-          {scene}
-        </Canvas>
+          <Canvas style={{ width: '100%', height: '100%' }}>{scene}</Canvas>
+        </View>
       )}
     </View>
   );

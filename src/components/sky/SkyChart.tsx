@@ -13,6 +13,7 @@ import type { SkyScene } from '@/astro/sky-scene';
 import type { Vector3 } from '@/astro/vector';
 import { useIsWide } from '@/hooks/useIsWide';
 
+import { Badge } from '../Badge';
 import { OrbitStatusBadge } from '../orbits/OrbitStatusBadge';
 import { BrightestNow } from './BrightestNow';
 import { IdentifyCard } from './IdentifyCard';
@@ -100,6 +101,11 @@ export const SkyChart = ({ scene, explanation }: SkyChartProps) => {
               aim={() => aim}
               hint="Tap a light on the chart."
             />
+            <View className="-my-2 flex-row flex-wrap items-center gap-x-2">
+              <OrbitStatusBadge />
+              <Badge label="Sunlit" dot="sunlit" />
+              <Badge label="In shadow" dot="shadow" />
+            </View>
             <BrightestNow
               scene={scene}
               onPick={({ enu }) => {
@@ -107,7 +113,6 @@ export const SkyChart = ({ scene, explanation }: SkyChartProps) => {
                 page.current?.scrollTo({ y: 0 });
               }}
             />
-            <OrbitStatusBadge />
           </View>
         </View>
       </ScrollView>

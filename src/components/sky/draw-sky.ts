@@ -13,13 +13,12 @@ import { compassPoint } from '@/helpers/figures';
 
 import type { SkyPen } from './sky-pen';
 
-/** By the camera's `setBack`: through a lens, and on the chart. */
-const STYLES = [
-  { dot: 1.35, modelPt: 40, models: 6, names: 14, compassElDeg: -2 },
-  { dot: 1, modelPt: 24, models: 4, names: 9, compassElDeg: -4.2 },
-] as const;
+/** Sizes, how many models and star names may show, and where the compass points sit. */
+const LENS = { dot: 1.35, modelPt: 44, models: 6, names: 14, compassElDeg: -2 };
+const CHART = { dot: 1, modelPt: 26, models: 4, names: 10, compassElDeg: -4.2 };
+const CHART_RETICLE_PT = 24;
 
-type Style = (typeof STYLES)[number];
+type Style = typeof LENS;
 
 /** The faintest magnitude of a class, then its opacity and width. */
 const STAR_CLASSES = [
@@ -27,6 +26,16 @@ const STAR_CLASSES = [
   [2.3, 1, 2.8],
   [3.5, 0.8, 1.9],
   [Infinity, 0.55, 1.3],
+] as const;
+
+const isNakedEye = ({ magnitude }: SatelliteLight): boolean =>
+  magnitude !== null && magnitude <= 6;
+
+/** The faint ones stay faint, so that a thousand of them do not drown the stars. */
+const SATELLITE_CLASSES = [
+  [(light: SatelliteLight) => !light.sunlit, 'shadow', 0.6, 1.6],
+  [(light: SatelliteLight) => light.sunlit, 'sunlit', 0.55, 2],
+  [isNakedEye, 'sunlit', 1, 3],
 ] as const;
 
 const BODY_RADII = { sun: 8, moon: 7, planet: 2.6, star: 0 };
@@ -51,17 +60,10 @@ const drawDots = (
       pen.gather(stars[index]!.enu);
     pen.dots('ink', opacity, width * style.dot);
   }
-  // A whole constellation of Starlinks must not drown the stars.
-  const opacity = satellites.length > 200 ? 0.5 : 0.9;
-  for (const sunlit of [false, true]) {
+  for (const [isIn, color, opacity, width] of SATELLITE_CLASSES) {
     for (index = 0; index < satellites.length; index++)
-      if (satellites[index]!.sunlit === sunlit)
-        pen.gather(satellites[index]!.enu);
-    pen.dots(
-      sunlit ? 'sunlit' : 'shadow',
-      opacity,
-      (sunlit ? 2.6 : 2) * style.dot,
-    );
+      if (isIn(satellites[index]!)) pen.gather(satellites[index]!.enu);
+    pen.dots(color, opacity, width * style.dot);
   }
 };
 
@@ -120,7 +122,8 @@ export const drawSky = (
   camera: SkyCamera,
   aim: Vector3,
 ): void => {
-  const style = STYLES[camera.setBack];
+  const isChart = camera.setBack === 1;
+  const style = isChart ? CHART : LENS;
   pen.begin(canvas, camera);
   pen.lines(GRID, 'muted', 0.14);
   pen.lines(scene.natural.figures, 'muted', 0.3);
@@ -131,13 +134,17 @@ export const drawSky = (
       pen.labelOn(compassPoint(azDeg), azDeg % 90 ? 'muted' : 'ink');
   }
 
+  if (isChart && pen.moveTo(aim)) pen.reserve(CHART_RETICLE_PT);
   let models = 0;
   let names = 0;
   for (const object of scene.featured) {
     if (object.enu.z <= 0 || !pen.moveTo(object.enu)) continue;
     if (object.kind !== 'satellite') {
       if (drawNatural(pen, object, style, names < style.names)) names++;
-    } else if (models < style.models || object.satellite.notable) {
+    } else if (
+      object.satellite.notable ||
+      (models < style.models && (!isChart || isNakedEye(object)))
+    ) {
       if (drawSatellite(pen, object, style)) models++;
     }
   }
