@@ -6,8 +6,8 @@ import { add, norm, scale, subtract } from '@/astro/vector';
 
 import { materialShift } from './materials';
 import type { Partition } from './partition';
-import { partition } from './partition';
-import type { Face, Solid } from './solids';
+import { boxAround, partition } from './partition';
+import type { Face } from './solids';
 import type { ModelName } from './spacecraft';
 import { MODELS } from './spacecraft';
 
@@ -47,21 +47,17 @@ export const axesOf = ({ yawDeg, pitchDeg }: Pose): ViewAxes => {
   };
 };
 
-const pointsOf = ({ faces }: Solid): Vector3[] =>
-  faces.flatMap(({ corners }) => corners.map(({ at }) => at));
-
 const meshes = new Map<ModelName, Mesh>();
 
 export const meshOf = (name: ModelName): Mesh => {
   if (!meshes.has(name)) {
     const solids = MODELS[name].build();
-    const points = solids.flatMap(pointsOf);
-    const halfway = (axis: keyof Vector3): number => {
-      const values = points.map((point) => point[axis]);
-      return (Math.min(...values) + Math.max(...values)) / 2;
-    };
-    const middle = { x: halfway('x'), y: halfway('y'), z: halfway('z') };
-    const radius = Math.max(...points.map((at) => norm(subtract(at, middle))));
+    const faces = solids.flatMap((solid) => solid.faces);
+    const { middle } = boxAround(faces);
+    let radius = 0;
+    for (const { corners } of faces)
+      for (const { at } of corners)
+        radius = Math.max(radius, norm(subtract(at, middle)));
     meshes.set(name, { root: partition(solids), middle, radius });
   }
   return meshes.get(name)!;

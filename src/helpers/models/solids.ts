@@ -45,12 +45,8 @@ export const BOTH_SIDES = [-1, 1];
 const vector = ([x, y, z]: Triple): Vector3 => ({ x, y, z });
 
 const inFrame = (axis: Axis, along: number, u = 0, v = 0): Vector3 => {
-  const [first, second, third] = FRAMES[axis];
-  const result = { x: 0, y: 0, z: 0 };
-  result[first] = along;
-  result[second] = u;
-  result[third] = v;
-  return result;
+  if (axis === 'x') return { x: along, y: u, z: v };
+  return axis === 'y' ? { x: v, y: along, z: u } : { x: u, y: v, z: along };
 };
 
 const planeThrough = (at: Vector3, normal: Vector3): Plane => ({
