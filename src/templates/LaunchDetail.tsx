@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Figure } from '@/components/Figure';
 import { Countdown } from '@/components/launches/Countdown';
 import { LockScreenToggle } from '@/components/launches/LockScreenToggle';
+import { PadMap } from '@/components/launches/PadMap';
 import { FeedStatusLine } from '@/components/orbits/FeedStatusLine';
 import { CalendarButton } from '@/components/reminders/CalendarButton';
 import { Screen } from '@/components/Screen';
@@ -81,6 +82,7 @@ export const LaunchDetail = () => {
           </Txt>
         )}
       </Card>
+      <PadMap launch={launch} />
       <Card title="Mission">
         <Txt selectable tone={launch.description ? 'ink' : 'muted'}>
           {launch.description ?? 'The source gives no description.'}

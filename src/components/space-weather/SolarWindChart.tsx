@@ -17,6 +17,7 @@ interface SolarWindChartProps {
 
 /** The line breaks across a longer silence. */
 const LONGEST_GAP_MS = 30 * MINUTE_MS;
+const END_MARGIN_MS = 20 * MINUTE_MS;
 const LEVEL_STEP = 50;
 
 export const SolarWindChart = ({ readings }: SolarWindChartProps) => {
@@ -48,7 +49,7 @@ export const SolarWindChart = ({ readings }: SolarWindChartProps) => {
           label={`Line chart of solar-wind speed over a day, from ${format.speed(readings[0]!.speedKmS, 0)} to ${format.speed(newest.speedKmS, 0)}`}
           span={{
             startMs: end.atMs - DAY_MS,
-            endMs: end.atMs + 20 * MINUTE_MS,
+            endMs: end.atMs + END_MARGIN_MS,
           }}
           levels={[low, (low + high) / 2, high]}
           markEveryHours={6}
