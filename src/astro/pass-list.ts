@@ -51,3 +51,7 @@ export const listPasses = (
   }
   return entries;
 };
+
+/** Brightest first, and unknown magnitudes last. */
+export const byBrightness = (a: PassEntry, b: PassEntry): number =>
+  (a.pass.maxMag ?? 99) - (b.pass.maxMag ?? 99);

@@ -1,11 +1,15 @@
 import type { Site } from './frames';
+import { spansAbove } from './intervals';
 import type { Orbit } from './orbit';
+import type { Pass } from './passes';
 import { passPointAt } from './passes';
+import type { Span } from './time';
 import { toMs } from './time';
 import type { SkyDirection } from './types';
 import type { PredictedPass } from './visibility';
 
 const SEGMENTS = 72;
+const TOLERANCE_MS = 50;
 
 /** A pass's path from rise to set, with a point at each end of the visible part. */
 export const passTrack = (
@@ -26,4 +30,21 @@ export const passTrack = (
       ...passPointAt(orbit, site, ms),
       visible: ms >= fromMs && ms <= untilMs,
     }));
+};
+
+/** From the first to the last moment of a pass above an elevation. Null if it stays lower. */
+export const spanAboveElevation = (
+  orbit: Orbit,
+  site: Site,
+  { rise, set }: Pass,
+  limitDeg: number,
+): Span | null => {
+  const whole = { startMs: toMs(rise.time), endMs: toMs(set.time) };
+  const spans = spansAbove(
+    (ms) => passPointAt(orbit, site, ms).elDeg - limitDeg,
+    whole,
+    (whole.endMs - whole.startMs) / SEGMENTS,
+    TOLERANCE_MS,
+  );
+  return spans[0] ? { ...spans[0], endMs: spans.at(-1)!.endMs } : null;
 };

@@ -26,7 +26,9 @@ export const watchedPart = (pass: PredictedPass): Pass =>
 /** "WSW to E, up to 64°" */
 export const describeCourse = (pass: PredictedPass): string => {
   const { rise, peak, set } = watchedPart(pass);
-  return `${compassPoint(rise.azDeg)} to ${compassPoint(set.azDeg)}, up to ${formatDegrees(peak.elDeg)}`;
+  const from = compassPoint(rise.azDeg);
+  const to = compassPoint(set.azDeg);
+  return `${from === to ? `In the ${to}` : `${from} to ${to}`}, up to ${formatDegrees(peak.elDeg)}`;
 };
 
 /** Stands on its own outside the app, so it names the zone and warns of old orbits. */

@@ -75,3 +75,5 @@ export const useTonightsPasses = (observer: Observer, night: Night) => {
 
   return { ...job, ...lists, limits, nowMs };
 };
+
+export type PassesOfNight = ReturnType<typeof useTonightsPasses>;

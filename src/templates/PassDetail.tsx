@@ -91,7 +91,13 @@ export const PassDetail = () => {
         }
         second={
           <>
-            <PassMoments pass={pass} format={format} />
+            <PassMoments
+              pass={pass}
+              element={satellite.element}
+              observer={observer}
+              minElevationDeg={limits.minElevationDeg}
+              format={format}
+            />
             <PassActions
               satellite={satellite}
               pass={pass}

@@ -5,10 +5,9 @@ import { Screen } from '@/components/Screen';
 import { AuroraBanner } from '@/components/space-weather/AuroraBanner';
 import { DarknessCard } from '@/components/tonight/DarknessCard';
 import { MoonCard } from '@/components/tonight/MoonCard';
+import { NightPlan } from '@/components/tonight/NightPlan';
 import { ScoreCard } from '@/components/tonight/ScoreCard';
 import { SkyTools } from '@/components/tonight/SkyTools';
-import { TonightsPasses } from '@/components/tonight/TonightsPasses';
-import { TwoColumns } from '@/components/TwoColumns';
 import { useFormat } from '@/hooks/useFormat';
 import { useNight } from '@/hooks/useNight';
 import { useLocationStore } from '@/stores/location.store';
@@ -28,17 +27,12 @@ const NightAtSite = ({ observer }: NightAtSiteProps) => {
     >
       <AuroraBanner />
       <StaleOrbitsNotice />
-      <TwoColumns
-        first={
-          <>
-            <SkyTools />
-            <ScoreCard observer={observer} night={night} />
-            <DarknessCard night={night} />
-            <MoonCard observer={observer} night={night} />
-          </>
-        }
-        second={<TonightsPasses observer={observer} night={night} />}
-      />
+      <SkyTools />
+      <NightPlan observer={observer} night={night}>
+        <ScoreCard observer={observer} night={night} />
+        <DarknessCard night={night} />
+        <MoonCard observer={observer} night={night} />
+      </NightPlan>
     </Screen>
   );
 };

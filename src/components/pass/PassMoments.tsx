@@ -1,11 +1,16 @@
 import { View } from 'react-native';
 
+import { createSite } from '@/astro/frames';
+import { orbitOf } from '@/astro/orbit';
+import { spanAboveElevation } from '@/astro/pass-track';
 import type { PassPoint } from '@/astro/passes';
+import type { Observer, OrbitElement } from '@/astro/types';
 import type { Obstacle, PredictedPass } from '@/astro/visibility';
 import { formatBearing, formatDegrees } from '@/helpers/figures';
 import type { TimeFormat } from '@/helpers/times';
 
 import { Card } from '../Card';
+import { Figure } from '../Figure';
 import { Txt } from '../Txt';
 
 const APPEARS: Record<Obstacle, string> = {
@@ -43,16 +48,31 @@ const momentsOf = ({ rise, peak, set, visiblePart }: PredictedPass) => {
 
 interface PassMomentsProps {
   pass: PredictedPass;
+  element: OrbitElement;
+  observer: Observer;
+  minElevationDeg: number;
   format: TimeFormat;
 }
 
 /** Rise, peak and set, with the two ends of the visible part in their places between them. */
-export const PassMoments = ({ pass, format }: PassMomentsProps) => {
+export const PassMoments = ({
+  pass,
+  element,
+  observer,
+  minElevationDeg,
+  format,
+}: PassMomentsProps) => {
+  const high = spanAboveElevation(
+    orbitOf(element),
+    createSite(observer),
+    pass,
+    minElevationDeg,
+  );
   const firstDay = format.day(pass.rise.time);
   return (
     <Card>
       <View aria-hidden className="flex-row gap-2">
-        <Txt variant="caption" className="flex-[5]">
+        <Txt variant="caption" className="flex-[4]">
           Time
         </Txt>
         <Txt variant="caption" className="flex-[4] text-right">
@@ -63,27 +83,31 @@ export const PassMoments = ({ pass, format }: PassMomentsProps) => {
         </Txt>
       </View>
       {momentsOf(pass).map(({ label, time, azDeg, elDeg, isEdge }) => (
-        <View
-          key={label}
-          accessible
-          testID={`moment-${label}`}
-          className="flex-row items-end gap-2"
-        >
-          <View className="flex-[5]">
-            <Txt variant="label" tone={isEdge ? 'accent' : 'muted'}>
-              {label}
-              {format.day(time) !== firstDay && `, ${format.day(time)}`}
+        <View key={label} accessible testID={`moment-${label}`}>
+          <Txt variant="label" tone={isEdge ? 'accent' : 'muted'}>
+            {label}
+            {format.day(time) !== firstDay && `, ${format.day(time)}`}
+          </Txt>
+          <View className="flex-row gap-2">
+            <Txt variant="value" className="flex-[4]">
+              {format.seconds(time)}
             </Txt>
-            <Txt variant="value">{format.seconds(time)}</Txt>
+            <Txt variant="value" className="flex-[4] text-right">
+              {formatBearing(azDeg)}
+            </Txt>
+            <Txt variant="value" className="flex-[3] text-right">
+              {formatDegrees(elDeg, label === 'Peak' ? 1 : 0)}
+            </Txt>
           </View>
-          <Txt variant="value" className="flex-[4] text-right">
-            {formatBearing(azDeg)}
-          </Txt>
-          <Txt variant="value" className="flex-[3] text-right">
-            {formatDegrees(elDeg, label === 'Peak' ? 1 : 0)}
-          </Txt>
         </View>
       ))}
+      {high && minElevationDeg > 0 && (
+        <Figure
+          label={`Above ${formatDegrees(minElevationDeg)}`}
+          value={`${format.seconds(high.startMs)} to ${format.seconds(high.endMs)}`}
+          className="border-t border-line/50 pt-3"
+        />
+      )}
     </Card>
   );
 };

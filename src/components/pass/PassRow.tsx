@@ -37,7 +37,7 @@ const Row = ({ pass, title, note, site }: PassRowProps) => {
       onPress={() => router.push(passRoute(pass, site))}
       className="min-h-14 flex-row items-center gap-3 py-2 active:opacity-60"
     >
-      <View className="min-w-16">
+      <View className={title ? 'min-w-12' : 'min-w-20'}>
         <Txt variant="heading">{format.time(time)}</Txt>
         <Txt variant="caption">
           {format.pattern(time, title ? 'EEE d' : 'EEE d MMM')}

@@ -6,7 +6,7 @@ import { Icon } from '../Icon';
 import { Txt } from '../Txt';
 
 const TOOLS: { label: string; icon: IconName; route: string }[] = [
-  { label: 'Transits', icon: 'circle-off-outline', route: '/transits' },
+  { label: 'Transits', icon: 'white-balance-sunny', route: '/transits' },
   { label: 'Sky Map', icon: 'map-outline', route: '/sky-map' },
   { label: 'AR Sky View', icon: 'target', route: '/ar' },
 ];

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Night } from '@/astro/night-window';
-import type { PassEntry } from '@/astro/pass-list';
-import type { Observer } from '@/astro/types';
+import { byBrightness } from '@/astro/pass-list';
 import {
   formatDegrees,
   formatMagnitude,
   formatNumber,
 } from '@/helpers/figures';
-import { useTonightsPasses } from '@/hooks/useTonightsPasses';
+import type { PassesOfNight } from '@/hooks/useTonightsPasses';
 
 import { Card } from '../Card';
 import { Choice } from '../Choice';
@@ -27,17 +26,13 @@ const ORDERS = [
   { value: true, label: 'Brightest' },
 ];
 
-const byBrightness = (a: PassEntry, b: PassEntry): number =>
-  (a.pass.maxMag ?? 99) - (b.pass.maxMag ?? 99);
-
 interface TonightsPassesProps {
-  observer: Observer;
+  passes: PassesOfNight;
   night: Night;
 }
 
-export const TonightsPasses = ({ observer, night }: TonightsPassesProps) => {
-  const { featured, others, limits, nowMs, progress, done, error } =
-    useTonightsPasses(observer, night);
+export const TonightsPasses = ({ passes, night }: TonightsPassesProps) => {
+  const { featured, others, limits, nowMs, progress, done, error } = passes;
   const [brightestFirst, setBrightestFirst] = useState(false);
   const count = featured.length + others.length;
 
