@@ -13,7 +13,7 @@ export interface DriftCause {
   /** The seconds by which the set's own drag term moves the satellite in its first day. */
   dragS: number;
   /** Engines that SGP4 knows nothing of: reboosts against drag, or holding a place over the equator. */
-  thrust: 'none' | 'reboost' | 'stationKeeping';
+  thrust: 'none' | 'iss' | 'tiangong' | 'stationKeeping';
 }
 
 export interface OrbitDrift {
@@ -23,7 +23,12 @@ export interface OrbitDrift {
   asideKm: number;
 }
 
-const CREWED_STATIONS = [25544, 48274];
+const REBOOSTED: Record<number, DriftCause['thrust']> = {
+  25544: 'iss',
+  48274: 'tiangong',
+};
+/** The strongest drag among the reboosts that were measured. */
+const MAX_REBOOST_DRAG_S = 4;
 const LOW_ORBIT_REVS_A_DAY = 11.25;
 
 const isStarlink = ({ name }: OrbitElement): boolean => /^starlink/i.test(name);
@@ -32,39 +37,52 @@ const isStarlink = ({ name }: OrbitElement): boolean => /^starlink/i.test(name);
 export const isCalibrated = (element: OrbitElement): boolean =>
   element.meanMotion > LOW_ORBIT_REVS_A_DAY && !isStarlink(element);
 
+const thrustOf = (element: OrbitElement): DriftCause['thrust'] => {
+  // No history of a Starlink was measured, so it borrows that of the most restless satellite that was.
+  if (isStarlink(element)) return 'iss';
+  const isGeosynchronous = Math.abs(element.meanMotion - 1.0027) < 0.01;
+  return (
+    REBOOSTED[element.noradId] ?? (isGeosynchronous ? 'stationKeeping' : 'none')
+  );
+};
+
 export const driftCause = (element: OrbitElement, ms: number): DriftCause => {
   const { epochMs, satrec } = orbitOf(element);
-  const isBoosted =
-    CREWED_STATIONS.includes(element.noradId) || isStarlink(element);
-  const isGeosynchronous = Math.abs(element.meanMotion - 1.0027) < 0.01;
   return {
     days: Math.abs(ms - epochMs) / DAY_MS,
     // SGP4 advances the mean anomaly by 1.5 C1 t², with t in minutes.
     dragS:
       (1.5 * Math.abs(satrec.cc1) * DAY_MS * DAY_MS) / MINUTE_MS / SECOND_MS,
-    thrust: isBoosted
-      ? 'reboost'
-      : isGeosynchronous
-        ? 'stationKeeping'
-        : 'none',
+    thrust: thrustOf(element),
   };
 };
 
-export const orbitDrift = (
+/** Grows with the drag that calls for reboosts, and sets in once one is likely to have happened. */
+const reboostS = (
   { days, dragS, thrust }: DriftCause,
+  model: DriftModel,
+): number => {
+  if (thrust !== 'iss' && thrust !== 'tiangong') return 0;
+  const pull =
+    (model.reboostDragFloorS + Math.min(dragS, MAX_REBOOST_DRAG_S)) **
+    model[`${thrust}DragPower`];
+  return (
+    (model[`${thrust}ReboostS`] * pull * days ** 2) /
+    (1 + (model[`${thrust}OnsetDays`] / days) ** model.onsetPower)
+  );
+};
+
+export const orbitDrift = (
+  cause: DriftCause,
   model: DriftModel = fitted,
 ): OrbitDrift => {
+  const { days, dragS, thrust } = cause;
   const keeping = thrust === 'stationKeeping' ? model.stationKeepingFactor : 1;
-  const reboostS =
-    thrust === 'reboost'
-      ? ((model.reboostS + model.reboostPerDrag * dragS) * days ** 2) /
-        (1 + (model.reboostOnsetDays / days) ** model.reboostOnsetPower)
-      : 0;
   return {
     lateS:
       keeping * (model.lateS + model.lateSPerDay * days) +
-      model.dragShare * dragS * days ** 2 +
-      reboostS,
+      model.dragShare * dragS * days ** model.dragDaysPower +
+      reboostS(cause, model),
     asideKm:
       keeping *
       (model.asideKm +

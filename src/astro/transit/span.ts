@@ -1,4 +1,11 @@
-import { DEG_PER_RAD } from '../constants';
+import {
+  DAY_MS,
+  DEG_PER_RAD,
+  EARTH_MU_KM3_S2,
+  EARTH_RADIUS_KM,
+  SECOND_MS,
+  TWO_PI,
+} from '../constants';
 import type { Category, Satellite } from '../types';
 
 export interface SatelliteSpan {
@@ -53,3 +60,31 @@ export const spanOf = ({
 
 export const apparentSizeArcsec = (spanM: number, rangeKm: number): number =>
   (spanM / 1000 / rangeKm) * DEG_PER_RAD * 3600;
+
+/** About the least that a small telescope shows as more than a speck. */
+const LARGE_ARCSEC = 3;
+const MAX_LARGE_SATELLITES = 100;
+
+const overheadArcsec = (satellite: Satellite): number => {
+  const { meanMotion } = satellite.element;
+  const semiMajorKm = Math.cbrt(
+    EARTH_MU_KM3_S2 / ((TWO_PI * meanMotion * SECOND_MS) / DAY_MS) ** 2,
+  );
+  return apparentSizeArcsec(
+    spanOf(satellite).metres,
+    semiMajorKm - EARTH_RADIUS_KM,
+  );
+};
+
+/**
+ * Those that span 3″ or more overhead, largest first. Starlinks are left out: there are thousands,
+ * and they manoeuvre too often to be predicted to the width of a disc.
+ */
+export const largeSatellites = (satellites: Satellite[]): Satellite[] =>
+  satellites
+    .filter(({ category }) => category !== 'starlink')
+    .map((satellite) => ({ satellite, arcsec: overheadArcsec(satellite) }))
+    .filter(({ arcsec }) => arcsec >= LARGE_ARCSEC)
+    .sort((a, b) => b.arcsec - a.arcsec)
+    .slice(0, MAX_LARGE_SATELLITES)
+    .map(({ satellite }) => satellite);

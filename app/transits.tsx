@@ -1,0 +1,1 @@
+export { Transits as default } from '@/templates/Transits';

@@ -1,0 +1,35 @@
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { Txt } from '../Txt';
+
+interface DisclosureProps {
+  label: string;
+  value: string;
+  open: boolean;
+  onPress(): void;
+}
+
+/** A setting's present value, which opens its editor. */
+export const Disclosure = ({
+  label,
+  value,
+  open,
+  onPress,
+}: DisclosureProps) => (
+  <Pressable
+    role="button"
+    aria-label={`${label}: ${value}`}
+    aria-expanded={open}
+    onPress={() => onPress()}
+    className={`min-h-12 shrink grow flex-row items-center justify-between rounded-lg border bg-raised py-1 pl-2.5 pr-1 active:opacity-70 ${open ? 'border-accent' : 'border-raised'}`}
+  >
+    <View className="shrink">
+      <Txt variant="caption">{label}</Txt>
+      <Txt variant="value" numberOfLines={1}>
+        {value}
+      </Txt>
+    </View>
+    <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
+  </Pressable>
+);

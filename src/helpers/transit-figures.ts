@@ -1,0 +1,73 @@
+// A transit's figures, with no more digits than its uncertainty allows.
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/astro/constants';
+import { honestStep } from '@/astro/transit/uncertainty';
+
+import type { Units } from './figures';
+import { formatNumber, KM_PER_MILE } from './figures';
+import type { TimeFormat } from './times';
+
+const FINEST_STEP = 0.1;
+
+export const DISTANCE_UNITS: Record<Units, { name: string; km: number }> = {
+  metric: { name: 'km', km: 1 },
+  imperial: { name: 'mi', km: KM_PER_MILE },
+};
+
+/** To the digit that `error` leaves meaningful, but always at least one, and at most one decimal. */
+export const honestNumber = (value: number, error: number): string => {
+  const step = Math.max(
+    FINEST_STEP,
+    honestStep(Math.min(error, Math.abs(value))),
+  );
+  return formatNumber(Math.round(value / step) * step, step < 1 ? 1 : 0);
+};
+
+/** An error keeps two digits from 10 up, where one would change it by as much as a third. */
+const errorNumber = (error: number): string =>
+  honestNumber(Math.max(FINEST_STEP, error), error < 10 ? error : error / 10);
+
+/** "± 0.4 s", "± 12 min" */
+export const plusMinusTime = (timeS: number): string =>
+  timeS < 90
+    ? `± ${errorNumber(timeS)} s`
+    : timeS < 5400
+      ? `± ${errorNumber(timeS / 60)} min`
+      : `± ${errorNumber(timeS / 3600)} h`;
+
+/** "± 0.3 km", "± 30 mi" */
+export const plusMinusDistance = (km: number, units: Units): string => {
+  const unit = DISTANCE_UNITS[units];
+  return `± ${errorNumber(km / unit.km)} ${unit.name}`;
+};
+
+export const honestDistance = (
+  km: number,
+  errorKm: number,
+  units: Units,
+): string => {
+  const unit = DISTANCE_UNITS[units];
+  return `${honestNumber(km / unit.km, errorKm / unit.km)} ${unit.name}`;
+};
+
+const CLOCKS = [
+  { underS: 1, stepMs: 100, pattern: 'HH:mm:ss.S' },
+  { underS: 30, stepMs: SECOND_MS, pattern: 'HH:mm:ss' },
+  { underS: 600, stepMs: MINUTE_MS, pattern: "'about' HH:mm" },
+  { underS: 3600, stepMs: 10 * MINUTE_MS, pattern: "'about' HH:mm" },
+  { underS: Infinity, stepMs: HOUR_MS, pattern: "'about' HH:mm" },
+];
+
+/** "14:32:07.4" when it is known to a second, and "about 14:30" when only to ten minutes. */
+export const transitClock = (
+  ms: number,
+  timeS: number,
+  format: TimeFormat,
+): string => {
+  const { stepMs, pattern } = CLOCKS.find(({ underS }) => timeS < underS)!;
+  const nearestMs = Math.round(ms / stepMs) * stepMs;
+  // Rounding up across midnight would contradict the date beside it.
+  return format.pattern(
+    format.day(nearestMs) === format.day(ms) ? nearestMs : nearestMs - stepMs,
+    pattern,
+  );
+};

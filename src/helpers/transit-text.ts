@@ -1,0 +1,94 @@
+// The words of the Transits screen.
+import type { Obstacle } from '@/astro/transit/obstacle';
+import { kindOf, MAX_LISTED_EVENTS } from '@/astro/transit/shortlist';
+import type { TransitEvent, Uncertainty } from '@/astro/transit/types';
+
+import type { Units } from './figures';
+import {
+  compassPoint,
+  formatCount,
+  formatDegrees,
+  formatNumber,
+} from './figures';
+import type { TimeFormat } from './times';
+import { honestDistance } from './transit-figures';
+
+export const BODY_NAMES = { sun: 'Sun', moon: 'Moon', both: 'Sun or Moon' };
+
+/** "Transit", "Transit 23 km NE" or "Close approach". */
+export const eventLabel = (
+  { durationS, travel, uncertainty }: TransitEvent,
+  units: Units,
+): string => {
+  if (travel)
+    return `Transit ${honestDistance(travel.distanceKm, uncertainty.groundKm, units)} ${compassPoint(travel.bearingDeg, 8)}`;
+  return durationS > 0 ? 'Transit' : 'Close approach';
+};
+
+/** Null for a firm prediction. */
+export const caution = (
+  { grade, checkAgain }: Uncertainty,
+  nowMs: number,
+  format: TimeFormat,
+): string | null => {
+  if (grade === 'firm') return null;
+  const verdict = grade === 'rough' ? 'Rough guide' : 'May shift';
+  if (!checkAgain) return verdict;
+  return Date.parse(checkAgain) > nowMs
+    ? `${verdict} · check again ${format.day(checkAgain)}`
+    : `${verdict} · get fresh orbits now`;
+};
+
+/** "1 transit here · 4 within reach · 3 close approaches" */
+export const tally = (events: TransitEvent[]): string => {
+  const kinds = events.map(kindOf);
+  const count = (kind: (typeof kinds)[number]): number =>
+    kinds.filter((each) => each === kind).length;
+  return [
+    count('transit') > 0
+      ? `${formatCount(count('transit'), 'transit')} here`
+      : 'No transit here',
+    count('travel') > 0 && `${formatNumber(count('travel'))} within reach`,
+    count('close') > 0 &&
+      formatCount(count('close'), 'close approach', 'close approaches'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
+
+/** Null unless the list was cut. */
+export const cutNote = (foundCount: number): string | null =>
+  foundCount > MAX_LISTED_EVENTS
+    ? `Showing ${MAX_LISTED_EVENTS} of ${formatNumber(foundCount)} events. Transits here come first, then those within reach, then close approaches. Narrow the search to see the others.`
+    : null;
+
+interface Searched {
+  name: string;
+  bodies: keyof typeof BODY_NAMES;
+  minElevationDeg: number;
+}
+
+export const obstacleText = (
+  obstacle: Obstacle,
+  { name, bodies, minElevationDeg }: Searched,
+): { title: string; text: string } => {
+  const height = formatDegrees(minElevationDeg);
+  return {
+    decayed: {
+      title: 'No longer in orbit',
+      text: `By its last known orbit, ${name} has re-entered or will within these days. Choose another satellite, or get fresh orbits.`,
+    },
+    neverRises: {
+      title: 'Never in your sky',
+      text: `${name} does not rise above your horizon in these days, so it cannot cross the ${BODY_NAMES[bodies]}. Choose another satellite.`,
+    },
+    satelliteTooLow: {
+      title: 'Too low from here',
+      text: `${name} stays under ${height} in these days. Lower the minimum height, or choose another satellite.`,
+    },
+    bodyTooLow: {
+      title: 'Too low from here',
+      text: `${bodies === 'both' ? 'The Sun and Moon stay' : `The ${BODY_NAMES[bodies]} stays`} under ${height} in these days. Lower the minimum height, or search more days.`,
+    },
+  }[obstacle];
+};
