@@ -1,5 +1,5 @@
 // Fits the drift model to real element histories, writes it, and prints its coverage on held-out ones.
-// Usage: REAL_DATA_DIR=<folder> npm run calibrate
+// Usage: REAL_DATA_DIR=<folder> npx tsx scripts/calibration/calibrate.ts
 import { writeFileSync } from 'node:fs';
 
 import type { DriftModel } from '../../src/astro/transit/drift';
@@ -14,7 +14,6 @@ import {
 
 const QUANTILE = 0.8;
 const FIRST_GUESS: DriftModel = {
-  lateS: 0.02,
   lateSPerDay: 0.05,
   dragShare: 0.2,
   dragDaysPower: 2,

@@ -6,25 +6,21 @@ import type { Units } from './figures';
 import { formatNumber, KM_PER_MILE } from './figures';
 import type { TimeFormat } from './times';
 
-const FINEST_STEP = 0.1;
-
 export const DISTANCE_UNITS: Record<Units, { name: string; km: number }> = {
   metric: { name: 'km', km: 1 },
   imperial: { name: 'mi', km: KM_PER_MILE },
 };
 
-/** To the digit that `error` leaves meaningful, but always at least one, and at most one decimal. */
+/** To the digit that `error` leaves meaningful, though never to 0 for that reason alone. Only under 10 has it a decimal. */
 export const honestNumber = (value: number, error: number): string => {
-  const step = Math.max(
-    FINEST_STEP,
-    honestStep(Math.min(error, Math.abs(value))),
-  );
-  return formatNumber(Math.round(value / step) * step, step < 1 ? 1 : 0);
+  if (error < 1 && value < 9.95) return formatNumber(value, 1);
+  const step = Math.max(1, honestStep(Math.min(error, value)));
+  return formatNumber(Math.round(value / step) * step);
 };
 
-/** An error keeps two digits from 10 up, where one would change it by as much as a third. */
+/** One digit under 10, then two. */
 const errorNumber = (error: number): string =>
-  honestNumber(Math.max(FINEST_STEP, error), error < 10 ? error : error / 10);
+  honestNumber(Math.max(0.1, error), error < 10 ? error : error / 10);
 
 /** "± 0.4 s", "± 12 min" */
 export const plusMinusTime = (timeS: number): string =>

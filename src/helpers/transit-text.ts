@@ -10,6 +10,7 @@ import {
   formatDegrees,
   formatNumber,
 } from './figures';
+import { orbitAge } from './orbit-age';
 import type { TimeFormat } from './times';
 import { honestDistance } from './transit-figures';
 
@@ -28,13 +29,14 @@ export const eventLabel = (
 /** Null for a firm prediction. */
 export const caution = (
   { grade, checkAgain }: Uncertainty,
+  epoch: string,
   nowMs: number,
   format: TimeFormat,
 ): string | null => {
   if (grade === 'firm') return null;
   const verdict = grade === 'rough' ? 'Rough guide' : 'May shift';
   if (!checkAgain) return verdict;
-  return Date.parse(checkAgain) > nowMs
+  return Date.parse(checkAgain) > nowMs && orbitAge(epoch, nowMs) === 'fresh'
     ? `${verdict} · check again ${format.day(checkAgain)}`
     : `${verdict} · get fresh orbits now`;
 };
@@ -59,7 +61,7 @@ export const tally = (events: TransitEvent[]): string => {
 /** Null unless the list was cut. */
 export const cutNote = (foundCount: number): string | null =>
   foundCount > MAX_LISTED_EVENTS
-    ? `Showing ${MAX_LISTED_EVENTS} of ${formatNumber(foundCount)} events. Transits here come first, then those within reach, then close approaches. Narrow the search to see the others.`
+    ? `Showing ${MAX_LISTED_EVENTS} of ${formatNumber(foundCount)} events, transits first. Narrow the search to see the others.`
     : null;
 
 interface Searched {

@@ -29,6 +29,8 @@ const REBOOSTED: Record<number, DriftCause['thrust']> = {
 };
 /** The strongest drag among the reboosts that were measured. */
 const MAX_REBOOST_DRAG_S = 4;
+/** Nothing younger was measured, and even a new set has errors. */
+const YOUNGEST_DAYS = 0.5;
 const LOW_ORBIT_REVS_A_DAY = 11.25;
 
 const isStarlink = ({ name }: OrbitElement): boolean => /^starlink/i.test(name);
@@ -49,7 +51,7 @@ const thrustOf = (element: OrbitElement): DriftCause['thrust'] => {
 export const driftCause = (element: OrbitElement, ms: number): DriftCause => {
   const { epochMs, satrec } = orbitOf(element);
   return {
-    days: Math.abs(ms - epochMs) / DAY_MS,
+    days: Math.max(YOUNGEST_DAYS, Math.abs(ms - epochMs) / DAY_MS),
     // SGP4 advances the mean anomaly by 1.5 C1 t², with t in minutes.
     dragS:
       (1.5 * Math.abs(satrec.cc1) * DAY_MS * DAY_MS) / MINUTE_MS / SECOND_MS,
@@ -80,7 +82,7 @@ export const orbitDrift = (
   const keeping = thrust === 'stationKeeping' ? model.stationKeepingFactor : 1;
   return {
     lateS:
-      keeping * (model.lateS + model.lateSPerDay * days) +
+      keeping * model.lateSPerDay * days +
       model.dragShare * dragS * days ** model.dragDaysPower +
       reboostS(cause, model),
     asideKm:

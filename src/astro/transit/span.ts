@@ -6,7 +6,7 @@ import {
   SECOND_MS,
   TWO_PI,
 } from '../constants';
-import type { Category, Satellite } from '../types';
+import type { Satellite } from '../types';
 
 export interface SatelliteSpan {
   /** The longest dimension, solar arrays included. */
@@ -22,40 +22,41 @@ const KNOWN_SPAN_M: Record<number, number> = {
   48274: 55, // Tiangong
 };
 
-const TYPICAL_SPAN_M: Record<Category, number> = {
-  station: 8,
-  starlink: 9,
-  weather: 8,
-  navigation: 14,
-  science: 6,
-  bright: 8,
-  other: 3,
-};
-
 /** Starlinks from this catalogue number on are mostly the larger second generation. */
 const FIRST_STARLINK_V2 = 55_695;
-const STARLINK_V2_SPAN_M = 30;
-/** The span of a body about three times as long as it is wide, from the square root of its area. */
+/** The span of a body several times as long as it is wide, from the square root of its area. */
 const SPAN_PER_ROOT_AREA = 2.5;
+/** Of a dull sphere 1 m across (albedo 0.175), at 1000 km and half lit. */
+const ONE_METRE_MAG = 8.3;
+/** Flat, shiny craft outshine their size. */
+const MAX_SPAN_FROM_LIGHT_M = 15;
 
-export const spanOf = ({
+type Sized = Pick<
+  Satellite,
+  'noradId' | 'category' | 'radarCrossSectionM2' | 'intrinsicMag'
+>;
+
+const estimateM = ({
   noradId,
   category,
   radarCrossSectionM2,
-}: Pick<
-  Satellite,
-  'noradId' | 'category' | 'radarCrossSectionM2'
->): SatelliteSpan => {
-  const known = KNOWN_SPAN_M[noradId];
-  if (known) return { metres: known, estimated: false };
-  if (category === 'starlink' && noradId >= FIRST_STARLINK_V2)
-    return { metres: STARLINK_V2_SPAN_M, estimated: true };
-  return {
-    metres: radarCrossSectionM2
-      ? SPAN_PER_ROOT_AREA * Math.sqrt(radarCrossSectionM2)
-      : TYPICAL_SPAN_M[category],
-    estimated: true,
-  };
+  intrinsicMag,
+}: Sized): number => {
+  if (category === 'starlink') return noradId >= FIRST_STARLINK_V2 ? 30 : 9;
+  if (radarCrossSectionM2)
+    return SPAN_PER_ROOT_AREA * Math.sqrt(radarCrossSectionM2);
+  if (intrinsicMag !== undefined)
+    return Math.min(
+      MAX_SPAN_FROM_LIGHT_M,
+      10 ** ((ONE_METRE_MAG - intrinsicMag) / 5),
+    );
+  // What nobody has measured is most often a small satellite.
+  return category === 'navigation' ? 14 : 1;
+};
+
+export const spanOf = (satellite: Sized): SatelliteSpan => {
+  const known = KNOWN_SPAN_M[satellite.noradId];
+  return { metres: known ?? estimateM(satellite), estimated: !known };
 };
 
 export const apparentSizeArcsec = (spanM: number, rangeKm: number): number =>

@@ -45,7 +45,7 @@ const Row = ({ event, satellite, observer, nowMs }: TransitRowProps) => {
   const { durationS, elDeg } = travel ?? event;
   const span = spanOf(satellite);
   const sizeArcsec = apparentSizeArcsec(span.metres, event.rangeKm);
-  const warning = caution(uncertainty, nowMs, format);
+  const warning = caution(uncertainty, satellite.element.epoch, nowMs, format);
 
   return (
     <Pressable
@@ -81,14 +81,16 @@ const Row = ({ event, satellite, observer, nowMs }: TransitRowProps) => {
           size={64}
         />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap gap-1">
         <Figure
           stacked
+          className="min-w-[72px] grow"
           label={travel ? 'From here' : 'Separation'}
           value={`${honestNumber(event.separationArcmin, uncertainty.discArcmin)}′`}
         />
         <Figure
           stacked
+          className="min-w-[58px] grow"
           label="Duration"
           value={
             durationS > 0
@@ -98,11 +100,13 @@ const Row = ({ event, satellite, observer, nowMs }: TransitRowProps) => {
         />
         <Figure
           stacked
+          className="min-w-10 grow"
           label="Size"
           value={`${span.estimated ? '≈' : ''}${formatNumber(sizeArcsec, sizeArcsec < 3 ? 1 : 0)}″`}
         />
         <Figure
           stacked
+          className="min-w-[72px] grow"
           label="Path"
           value={plusMinusDistance(uncertainty.groundKm, units)}
         />
