@@ -29,6 +29,12 @@ export type SkyObject = NaturalLight | SatelliteLight;
 
 export const IDENTIFY_DEG = 3;
 
+/** The stations and Hubble, which people look for even while they are faint or in shadow. */
+export const isLandmark = (object: SkyObject): boolean =>
+  object.kind === 'satellite' &&
+  object.satellite.modelAsset !== undefined &&
+  object.satellite.modelAsset !== 'starlink';
+
 /** Where a site is at one moment, and the turn from TEME to its east, north and up. */
 export const localFrame = (site: Site, ms: number) => {
   const east = ecefToTeme(site.east, ms);

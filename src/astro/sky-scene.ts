@@ -4,6 +4,7 @@ import type { NaturalSky } from './natural-sky';
 import { naturalSky } from './natural-sky';
 import { createOverhead } from './overhead';
 import type { SatelliteLight, SkyObject } from './sky-objects';
+import { isLandmark } from './sky-objects';
 import type { Observer, Satellite } from './types';
 
 /** Everything above one observer's horizon, kept up to date by `advance`. */
@@ -22,10 +23,10 @@ const RANK_MS = SECOND_MS;
 const FEATURED_SATELLITES = 120;
 const FAINTEST_FEATURED_STAR = 2.1;
 
-/** Lower comes first: the magnitude, but notable craft lead, and unknown or shadowed ones trail. */
+/** Lower comes first: the magnitude, but landmarks lead, and unknown or shadowed ones trail. */
 const rankOf = (object: SkyObject): number => {
   if (object.kind !== 'satellite') return object.magnitude;
-  if (object.satellite.notable) return -30;
+  if (isLandmark(object)) return -30;
   return object.magnitude ?? (object.sunlit ? 20 : 30);
 };
 

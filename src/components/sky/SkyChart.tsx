@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
 import type { SkyObject } from '@/astro/sky-objects';
-import { objectsNear } from '@/astro/sky-objects';
+import { isLandmark, objectsNear } from '@/astro/sky-objects';
 import type { SkyCamera } from '@/astro/sky-projection';
 import { domeCamera, unproject } from '@/astro/sky-projection';
 import type { SkyScene } from '@/astro/sky-scene';
@@ -39,8 +39,7 @@ const chartCamera = ({ width, height }: SkSize): SkyCamera =>
   );
 
 const standsOut = (object: SkyObject): boolean =>
-  (object.magnitude ?? Infinity) <= FAINTEST_SNAP ||
-  (object.kind === 'satellite' && object.satellite.notable);
+  (object.magnitude ?? Infinity) <= FAINTEST_SNAP || isLandmark(object);
 
 /** The whole sky from below. A tap moves the reticle, which then follows a satellite. */
 export const SkyChart = ({ scene, explanation }: SkyChartProps) => {

@@ -17,7 +17,9 @@ interface SkyPlotProps {
 }
 
 /** A browser's default for SVG text has serifs; a phone's is the system font. */
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({
+  web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
 /** A path across the sky, seen from below. It is solid where visible and dotted elsewhere. */
 export const SkyPlot = ({ size, label, track, marks = [] }: SkyPlotProps) => {

@@ -3,7 +3,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { RAD_PER_DEG } from '@/astro/constants';
 import type { NaturalLight, SatelliteLight } from '@/astro/sky-objects';
-import { IDENTIFY_DEG } from '@/astro/sky-objects';
+import { IDENTIFY_DEG, isLandmark } from '@/astro/sky-objects';
 import type { SkyCamera } from '@/astro/sky-projection';
 import { toEnu } from '@/astro/sky-projection';
 import type { SkyScene } from '@/astro/sky-scene';
@@ -88,11 +88,12 @@ const drawNatural = (
 
 const drawSatellite = (
   pen: SkyPen,
-  { name, satellite, sunlit }: SatelliteLight,
+  light: SatelliteLight,
   style: Style,
 ): boolean => {
-  const size = style.modelPt * (satellite.notable ? 1.7 : 1);
-  if (!pen.reserve(0.6 * size) && !satellite.notable) return false;
+  const { name, satellite, sunlit } = light;
+  const size = style.modelPt * (isLandmark(light) ? 1.7 : 1);
+  if (!pen.reserve(0.6 * size) && !isLandmark(light)) return false;
   const label =
     name.length > MAX_LABEL_LETTERS
       ? `${name.slice(0, MAX_LABEL_LETTERS - 1)}…`
@@ -100,7 +101,7 @@ const drawSatellite = (
   const isNamed = [0.5, 0.9].some((gap) =>
     pen.labelBeside(label, gap * size, sunlit ? 'sunlit' : 'muted'),
   );
-  if (isNamed || satellite.notable)
+  if (isNamed || isLandmark(light))
     pen.model(satellite.modelAsset ?? 'generic', size, sunlit ? 1 : 0.55);
   return isNamed;
 };
@@ -142,7 +143,7 @@ export const drawSky = (
     if (object.kind !== 'satellite') {
       if (drawNatural(pen, object, style, names < style.names)) names++;
     } else if (
-      object.satellite.notable ||
+      isLandmark(object) ||
       (models < style.models && (!isChart || isNakedEye(object)))
     ) {
       if (drawSatellite(pen, object, style)) models++;

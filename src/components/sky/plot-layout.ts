@@ -71,7 +71,6 @@ export const layOutPlot = (
           : through([points[end - 1]!, point]);
       })
       .join('');
-  const tip = Math.ceil((points.length - 1) * 0.85);
 
   const dots = marks
     .filter(({ elDeg }) => elDeg > -0.5)
@@ -81,6 +80,18 @@ export const layOutPlot = (
       label,
       kind,
     }));
+
+  // The arrow goes where it is furthest from the marks and the ends, on the visible part if any.
+  const roomAt = (end: number): number =>
+    (isSeen(end) ? size : 0) +
+    Math.min(
+      ...[...dots, points[0]!, points.at(-1)!].map(({ x, y }) =>
+        Math.hypot(x - points[end]!.x, y - points[end]!.y),
+      ),
+    );
+  let tip = Math.min(1, points.length - 1);
+  for (let end = 2; end < points.length; end++)
+    if (roomAt(end) > roomAt(tip)) tip = end;
 
   const words: Word[] = [];
   const ringsDeg = isThumbnail ? [] : [30, 60];

@@ -65,7 +65,7 @@ const buildHubble = (): Solid[] => [
   ),
   ...hinged(
     'x',
-    -128,
+    -102,
     [0, 1.6, 6.92],
     [
       ...turned(
