@@ -7,9 +7,15 @@ import { fieldNamed, readRecord } from './record';
 const isObject = (value: unknown): value is object =>
   typeof value === 'object' && value !== null;
 
+/** A title or a remark may stand on the lines above. −1 if there is no JSON. */
+const jsonStart = (text: string): number =>
+  text.slice(0, 2000).search(/^[ \t]*(\{\s*(["}]|$)|\[\s*([{["\]]|null|$))/m);
+
+export const looksLikeJson = (text: string): boolean => jsonStart(text) >= 0;
+
 const parse = (text: string): unknown => {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text.slice(jsonStart(text)));
   } catch {
     throw new Refusal('The JSON is cut off or damaged.');
   }

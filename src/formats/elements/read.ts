@@ -1,10 +1,30 @@
 import { looksLikeCsv, readCsv } from './csv';
-import { readJson } from './json';
+import { looksLikeJson, readJson } from './json';
 import type { ElementsReading, Reader } from './reading';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES, quote, Refusal } from './reading';
 import { looksLikeTle, readTle } from './tle';
 
 const FORMATS = 'Orbits are read from TLE, OMM JSON or OMM CSV.';
+
+/** What editors, web pages and chat add to a text. Plain searches: a regular expression is slow without a JIT. */
+const SUBSTITUTES = Object.entries({
+  '\r\n': '\n',
+  '\r': '\n',
+  '\ufeff': '',
+  '\u200b': '',
+  '\u00a0': ' ',
+  '\u2007': ' ',
+  '\u202f': ' ',
+  '−': '-',
+});
+
+const tidy = (text: string): string => {
+  const plain = SUBSTITUTES.reduce(
+    (result, [odd, usual]) => result.replaceAll(odd, usual),
+    text,
+  );
+  return plain.includes('```') ? plain.replace(/^```.*/gm, '') : plain;
+};
 
 const readerFor = (text: string): Reader => {
   const start = text.trimStart().slice(0, 2000);
@@ -20,7 +40,7 @@ const readerFor = (text: string): Reader => {
     throw new Refusal(`It is XML or KVN. ${FORMATS}`);
   if (/^<[!a-z?]/i.test(start))
     throw new Refusal('It is a web page, not orbit data.');
-  if (/^(\{|\[\s*([{["\]]|null|$))/.test(start)) return readJson;
+  if (looksLikeJson(text)) return readJson;
   if (looksLikeCsv(text)) return readCsv;
   if (looksLikeTle(text)) return readTle;
   throw new Refusal(`It holds no orbits, but ${quote(start)}. ${FORMATS}`);
@@ -32,7 +52,7 @@ export function* readElementsInSteps(
 ): Generator<number, ElementsReading> {
   try {
     if (text.length > MAX_FILE_BYTES) throw new Refusal(FILE_TOO_LARGE);
-    const plain = text.replace(/\ufeff/g, '').replace(/\r\n?/g, '\n');
+    const plain = tidy(text);
     const reading: ElementsReading = { elements: [], problems: [] };
     yield* readerFor(plain)(plain, reading);
     if (reading.elements.length + reading.problems.length === 0)

@@ -67,7 +67,7 @@ const readText = (value: unknown): string =>
 const readNumber = (value: unknown): number => {
   if (typeof value === 'number') return value;
   if (typeof value !== 'string') return NaN;
-  return +value || +(value.trim().replace(',', '.').replace('−', '-') || NaN);
+  return +value || +(value.trim().replace(',', '.') || NaN);
 };
 
 const readCatalogNumber = (value: unknown): number => {

@@ -109,10 +109,7 @@ export const looksLikeTle = (text: string): boolean =>
   );
 
 export const readTle: Reader = function* (text, { elements, problems }) {
-  const lines = text
-    .replace(/[\t\u00a0\u2000-\u200a\u202f]/g, ' ')
-    .replace(/[−–]/g, '-')
-    .split('\n');
+  const lines = text.replaceAll('\t', ' ').replaceAll('–', '-').split('\n');
   if (lines.length > 100_000)
     refuseIfTooMany(lines.filter((line) => line.startsWith('1 ')).length);
 
