@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { Source } from '@/actions/source';
 import { refreshSource, saveAddress } from '@/actions/source';
 import { useSourceStates } from '@/hooks/useFeedStates';
+import { showError } from '@/services/toast.service';
 import { addressOf, useSourcesStore } from '@/stores/sources.store';
 
 import { Badge } from '../Badge';
@@ -25,24 +26,23 @@ export const SourceCard = ({ source, children }: SourceCardProps) => {
   const [draft, setDraft] = useState<string | null>(null);
   const [error, setError] = useState<string>();
 
-  const save = (): boolean => {
+  const test = (): void => {
     const refusal = draft === null ? undefined : saveAddress(source, draft);
     setError(refusal);
-    if (!refusal) setDraft(null);
-    return !refusal;
-  };
-  const test = (): void => {
-    if (!save()) return;
+    if (refusal) return;
+    setDraft(null);
     if (!addressOf(source.name)) setError('Enter an address to test.');
     else if (source.feeds().length === 0) setError('Choose a group to test.');
     else void refreshSource(source, 'user');
   };
 
-  // A phone sends no blur when the screen closes under the keyboard, and an address that was not
-  // tested should not wait for the next routine refresh.
+  // Not on blur: what a saved address reveals would move the button that is being pressed.
   const saveOnLeaving = useEffectEvent(() => {
-    if (draft !== null) saveAddress(source, draft);
-    if (!source.onDemand) void refreshSource(source);
+    if (draft === null) return;
+    const refusal = saveAddress(source, draft);
+    if (refusal)
+      showError(`${source.title}: the address was not saved. ${refusal}`);
+    else if (!source.onDemand) void refreshSource(source);
   });
   useEffect(() => () => saveOnLeaving(), []);
 
@@ -61,7 +61,6 @@ export const SourceCard = ({ source, children }: SourceCardProps) => {
         value={draft ?? address}
         error={error}
         onChangeText={setDraft}
-        onBlur={save}
         onSubmitEditing={test}
       />
       {children}

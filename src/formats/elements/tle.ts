@@ -18,9 +18,9 @@ const WIDTH = 69;
 
 // Fields are matched by shape, not by column, because web pages and mail collapse runs of spaces.
 const LINE_1 =
-  /^1 +([A-Z\d]\d{0,4})(?=[A-Z ]).{0,10} (\d\d)([ \d]{2}\d\.\d{8}) +[+-]?\d?\.\d{8}(?: *[+-]?\d{1,5}[ +-]\d\d?| {9}) *([ +-])(\d{1,5})([ +-]\d\d?)(?: +(\d)(?= ))?[ \d]*$/;
+  /^1 +([A-Z\d]\d{0,4})(?=[A-Z ]).{0,10} (\d\d)([ \d]{2}\d\.\d{8}) +[+-]?\d?\.\d{8}(?: *[+-]?\d{1,5}[ +-]\d\d?| {9}) *([ +-])(\d{1,5})([ +-]\d\d?)(?= )(?: +(\d)(?= ))?[ \d]*$/;
 const LINE_2 =
-  /^2 +([A-Z\d]\d{0,4}) +(\d+\.\d{4}) +(\d+\.\d{4}) +(\d{1,7}) +(\d+\.\d{4}) +(\d+\.\d{4}) +(\d\d?\.\d{8})[ \d]*$/;
+  /^2 +([A-Z\d]\d{0,4}) +(\d+\.\d{4}) +(\d+\.\d{4}) +([ \d]{6}\d) +(\d+\.\d{4}) +(\d+\.\d{4}) +(\d\d?\.\d{8})[ \d]*$/;
 
 /** By character code: a digit counts as itself, a minus sign as 1. */
 const CHECK_VALUES = Array.from({ length: 128 }, (_, code) =>
