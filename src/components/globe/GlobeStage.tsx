@@ -1,0 +1,135 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWide } from '@/hooks/useIsWide';
+import { useGlobeSessionStore } from '@/stores/globe.store';
+
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { OrbitStatusBadge } from '../orbits/OrbitStatusBadge';
+import type { PanelName } from './GlobeButtons';
+import { GlobeButtons } from './GlobeButtons';
+import { GlobeSummary } from './GlobeSummary';
+import { GlobeTouch } from './GlobeTouch';
+import { LayersPanel } from './LayersPanel';
+import { Legend } from './Legend';
+import { aimAtSatellite } from './scene/aims';
+import { SelectionPanel } from './SelectionPanel';
+import { TimeBadge } from './TimeBadge';
+import { TimePanel } from './TimePanel';
+import { useEngine } from './useEngine';
+import { useGlobeContent } from './useGlobeContent';
+import { useGlobeLayout } from './useGlobeLayout';
+import { useGlobeLink } from './useGlobeLink';
+
+const MARGIN_PT = 12;
+
+/** The globe with its controls. */
+export const GlobeStage = () => {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const playback = useGlobeSessionStore((session) => session.playback);
+  const isFollowing = useGlobeSessionStore((session) => session.isFollowing);
+  const [opened, setOpened] = useState<PanelName>();
+  // Away from the present, the way back to it stays in sight.
+  const panel = opened ?? (playback ? 'time' : undefined);
+
+  const layout = useGlobeLayout();
+  const content = useGlobeContent(layout.covered);
+  const { selected } = content;
+  const { viewRef, engine, isLoaded, problem } = useEngine(
+    content,
+    layout.viewport,
+    playback,
+  );
+  useEffect(() => {
+    const aim = selected && isFollowing ? aimAtSatellite(selected) : null;
+    engine?.steer((rig) => rig.follow(aim));
+  }, [engine, selected, isFollowing]);
+  useGlobeLink(engine);
+
+  const toggle = (name: PanelName): void =>
+    setOpened(name === opened ? undefined : name);
+  const close = (): void => setOpened(undefined);
+  // The tab bar or rail already covers its own edge.
+  const padding = {
+    paddingTop: insets.top + MARGIN_PT,
+    paddingRight: insets.right + MARGIN_PT,
+    paddingLeft: (isWide ? 0 : insets.left) + MARGIN_PT,
+    paddingBottom: (isWide ? insets.bottom : 0) + MARGIN_PT,
+  };
+
+  return (
+    <View
+      testID="globe"
+      onLayout={layout.onCanvasLayout}
+      className="flex-1 justify-between overflow-hidden bg-well"
+      style={padding}
+    >
+      <GlobeTouch engine={engine}>
+        <SkiaPictureView ref={viewRef} style={StyleSheet.absoluteFill} />
+        {engine && <GlobeSummary engine={engine} isLoaded={isLoaded} />}
+      </GlobeTouch>
+
+      <View
+        pointerEvents="box-none"
+        onLayout={layout.onTopLayout}
+        className="flex-row items-start gap-2"
+      >
+        <View
+          pointerEvents="box-none"
+          className="flex-1 flex-row flex-wrap items-center gap-x-2 pt-0.5"
+        >
+          <TimeBadge onPress={() => toggle('time')} />
+          <OrbitStatusBadge />
+        </View>
+        <IconButton
+          floating
+          icon="magnify"
+          label="Search"
+          onPress={() => router.push('/catalog')}
+        />
+        <IconButton
+          floating
+          icon="cog"
+          label="Settings"
+          onPress={() => router.push('/settings')}
+        />
+      </View>
+
+      <View
+        pointerEvents="box-none"
+        onLayout={layout.onDockLayout}
+        className={`shrink justify-end gap-2 ${layout.isDockBeside ? 'w-[336px] max-w-[55%]' : 'max-h-[58%] w-full max-w-lg self-center'}`}
+      >
+        {problem && (
+          <Notice
+            tone="danger"
+            title="The Earth’s maps did not load"
+            text={problem}
+          />
+        )}
+        {panel === 'layers' ? (
+          <LayersPanel onClose={close} />
+        ) : (
+          <>
+            {engine && (
+              <View
+                pointerEvents="box-none"
+                className="flex-row items-end justify-between gap-2"
+              >
+                <Legend engine={engine} />
+                <GlobeButtons engine={engine} onOpen={toggle} />
+              </View>
+            )}
+            {selected && <SelectionPanel satellite={selected} />}
+            {panel === 'time' && <TimePanel onClose={close} />}
+          </>
+        )}
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,75 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import { useEffect, useMemo } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import type { Satellite } from '@/astro/types';
+import { usePalette } from '@/hooks/usePalette';
+import { useLocationStore } from '@/stores/location.store';
+
+import { aimAtOrbit } from './scene/aims';
+import type { Content } from './scene/content';
+import { useBox } from './useBox';
+import { useEngine } from './useEngine';
+
+interface OrbitPreviewProps {
+  satellite: Satellite;
+  /** Sets the size. */
+  className?: string;
+}
+
+/** A small live globe with one satellite on its orbit. */
+export const OrbitPreview = ({
+  satellite,
+  className = 'h-56',
+}: OrbitPreviewProps) => {
+  const [box, onLayout] = useBox();
+  const palette = usePalette();
+  const observer = useLocationStore((state) => state.location);
+  const content = useMemo(
+    (): Content => ({
+      satellites: [],
+      selected: satellite,
+      favoriteIds: new Set(),
+      observer,
+      palette,
+      covered: [],
+      clouds: false,
+      rings: false,
+      orbits: true,
+      labels: false,
+    }),
+    [satellite, observer, palette],
+  );
+  const viewport = useMemo(
+    () =>
+      box && {
+        width: box.width,
+        height: box.height,
+        centreX: box.width / 2,
+        centreY: box.height / 2,
+        pixelRatio: PixelRatio.get(),
+      },
+    [box],
+  );
+  const { viewRef, engine } = useEngine(content, viewport, null);
+  useEffect(
+    () =>
+      engine?.steer((rig) => {
+        rig.follow(aimAtOrbit(satellite));
+        rig.stop();
+      }),
+    [engine, satellite],
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`The orbit and ground track of ${satellite.name}`}
+      onLayout={onLayout}
+      className={`overflow-hidden rounded-lg bg-well ${className}`}
+    >
+      <SkiaPictureView ref={viewRef} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+};

@@ -1,0 +1,57 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import {
+  GLOBE_STYLE_NAMES,
+  GLOBE_STYLES,
+  useSettingsStore,
+} from '@/stores/settings.store';
+
+import { Txt } from '../Txt';
+import { useBox } from './useBox';
+import { PREVIEW_PT, useStylePreviews } from './useStylePreviews';
+
+/** The four styles, each under a small globe of its own. One canvas draws all four. */
+export const StylePicker = () => {
+  const chosen = useSettingsStore((settings) => settings.globeStyle);
+  const [box, onLayout] = useBox();
+  const viewRef = useStylePreviews(box?.width);
+  return (
+    <View
+      role="radiogroup"
+      aria-label="Globe style"
+      onLayout={onLayout}
+      className="flex-row"
+    >
+      {GLOBE_STYLES.map((globeStyle) => (
+        <Pressable
+          key={globeStyle}
+          role="radio"
+          aria-checked={globeStyle === chosen}
+          onPress={() => useSettingsStore.setState({ globeStyle })}
+          className="flex-1 items-center gap-1 active:opacity-70"
+        >
+          <View
+            className={`rounded-full border-2 bg-well ${globeStyle === chosen ? 'border-accent' : 'border-well'}`}
+            style={{ width: PREVIEW_PT, height: PREVIEW_PT }}
+          />
+          <Txt
+            variant="caption"
+            tone={globeStyle === chosen ? 'accent' : 'ink'}
+            className="text-center font-medium"
+          >
+            {GLOBE_STYLE_NAMES[globeStyle]}
+          </Txt>
+        </Pressable>
+      ))}
+      <View
+        aria-hidden
+        pointerEvents="none"
+        className="absolute inset-x-0"
+        style={{ height: PREVIEW_PT }}
+      >
+        <SkiaPictureView ref={viewRef} style={StyleSheet.absoluteFill} />
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,16 @@
+import type { LatLon, Satellite } from '@/astro/types';
+import type { Palette } from '@/helpers/theme';
+import type { GlobeLayer } from '@/stores/globe.store';
+
+import type { Box } from './view';
+
+/** What the globe shows. A new object means a change. */
+export interface Content extends Record<GlobeLayer, boolean> {
+  satellites: Satellite[];
+  selected?: Satellite;
+  favoriteIds: ReadonlySet<number>;
+  observer: LatLon | null;
+  palette: Palette;
+  /** Controls that lie over the canvas, which labels keep clear of. */
+  covered: Box[];
+}
