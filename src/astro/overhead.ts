@@ -24,7 +24,7 @@ interface Followed extends SatelliteLight {
   motion: Vector3;
 }
 
-export interface Overhead {
+interface Overhead {
   /** The objects are updated in place, so one of them can be followed. */
   above: SatelliteLight[];
   /** False if `hasTime` ran out before every satellite that was due had been propagated. */

@@ -16,7 +16,7 @@ export interface Pose {
   pitchDeg: number;
 }
 
-export interface Mesh {
+interface Mesh {
   root: Partition;
   middle: Vector3;
   radius: number;
