@@ -1,4 +1,7 @@
-import { DEG_PER_RAD } from '../constants';
+import { DEG_PER_RAD, SECOND_MS } from '../constants';
+import type { Span } from '../time';
+import { toMs } from '../time';
+import type { Transit } from '../transit/types';
 
 const ARCSEC_PER_RAD = 3600 * DEG_PER_RAD;
 
@@ -36,5 +39,25 @@ export const cameraFigures = (
     discPixels: (120 * discRadiusArcmin) / arcsecPerPixel,
     frames: Math.floor(durationS * framesPerS),
     longestExposureS: arcsecPerPixel / (60 * speedArcminS),
+  };
+};
+
+const LEAST_MARGIN_S = 10;
+/** The errors of an orbit have a long tail, so the 80% band alone is too tight. */
+const MARGIN_PER_BAND = 3;
+
+/** When to record so as not to miss the passage, in whole seconds of the clock. */
+export const recordingSpan = ({
+  time,
+  durationS,
+  uncertainty,
+}: Pick<Transit, 'time' | 'durationS' | 'uncertainty'>): Span => {
+  const middleS = toMs(time) / SECOND_MS;
+  const halfS =
+    durationS / 2 +
+    Math.max(LEAST_MARGIN_S, MARGIN_PER_BAND * uncertainty.timeS);
+  return {
+    startMs: Math.floor(middleS - halfS) * SECOND_MS,
+    endMs: Math.ceil(middleS + halfS) * SECOND_MS,
   };
 };

@@ -1,0 +1,1 @@
+export { TransitCountdown as default } from '@/templates/TransitCountdown';

@@ -1,0 +1,1 @@
+export { TransitDetail as default } from '@/templates/TransitDetail';

@@ -1,0 +1,69 @@
+import { corridorAround, nearestLinePoint } from '@/astro/disc/corridor';
+import type { Shot } from '@/astro/disc/shot';
+import { transitId } from '@/astro/transit/id';
+import type { GeoPlan } from '@/formats/geo-files';
+import { writeGpx, writeKml } from '@/formats/geo-files';
+import { messageOf } from '@/helpers/errors';
+import { describeSpot, shotTitle, summariseShot } from '@/helpers/shot-text';
+import { now } from '@/services/clock.service';
+import { shareFile, shareText } from '@/services/share.service';
+import { showError } from '@/services/toast.service';
+
+import { currentFormat } from './format';
+
+const FILES = {
+  gpx: { write: writeGpx, mimeType: 'application/gpx+xml' },
+  kml: { write: writeKml, mimeType: 'application/vnd.google-earth.kml+xml' },
+};
+
+export type ShareKind = 'text' | keyof typeof FILES;
+
+const planOf = (shot: Shot): GeoPlan => {
+  const format = currentFormat();
+  const nearest = nearestLinePoint(shot);
+  const path = nearest ? corridorAround(shot, nearest) : [];
+  return {
+    name: shotTitle(shot),
+    description: [
+      ...summariseShot(shot, format, now()),
+      ...describeSpot(shot, nearest, format),
+    ].join('\n'),
+    places: [
+      { name: 'Your spot', at: shot.spot },
+      ...(nearest
+        ? [
+            {
+              name: 'Nearest point of the centre line',
+              at: { ...shot.spot, ...nearest },
+            },
+          ]
+        : []),
+    ],
+    lines: [
+      { name: 'Centre line', points: path },
+      { name: 'Left edge', points: path.flatMap(({ left }) => left ?? []) },
+      { name: 'Right edge', points: path.flatMap(({ right }) => right ?? []) },
+    ].filter(({ points }) => points.length > 1),
+  };
+};
+
+/** The one way that a spot's coordinates leave the app, at the user's own request. */
+export const shareTransit = async (
+  shot: Shot,
+  kind: ShareKind,
+): Promise<void> => {
+  try {
+    const plan = planOf(shot);
+    if (kind === 'text') await shareText(`${plan.name}\n${plan.description}`);
+    else {
+      const { write, mimeType } = FILES[kind];
+      await shareFile({
+        name: `transit-${transitId(shot)}.${kind}`,
+        mimeType,
+        text: write(plan),
+      });
+    }
+  } catch (error) {
+    showError(`Not shared. ${messageOf(error)}`);
+  }
+};

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { Pressable, View } from 'react-native';
+
+import { removeSavedTransit } from '@/actions/saved-transits';
+import { MINUTE_MS } from '@/astro/constants';
+import { toMs } from '@/astro/time';
+import { ORBIT_AGE_WARNING, orbitAge } from '@/helpers/orbit-age';
+import { CERTAINTY_NAMES, describeOutcome } from '@/helpers/shot-text';
+import { transitClock } from '@/helpers/transit-figures';
+import { BODY_NAMES } from '@/helpers/transit-text';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useShot } from '@/hooks/useShot';
+import type { SavedTransit } from '@/stores/saved-transits.store';
+import { useSavedTransitsStore } from '@/stores/saved-transits.store';
+
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Txt } from '../Txt';
+import { MiniDisc } from './MiniDisc';
+
+interface SavedRowProps {
+  saved: SavedTransit;
+  nowMs: number;
+}
+
+const SavedRow = ({
+  saved: { id, name, body, time, news },
+  nowMs,
+}: SavedRowProps) => {
+  const format = useFormat();
+  const open = useShot(id);
+  const shot = typeof open === 'string' ? null : open.shot;
+  const title = `${name} · ${BODY_NAMES[body]}`;
+  const isOver = toMs(time) + MINUTE_MS < nowMs;
+  const stale =
+    shot && ORBIT_AGE_WARNING[orbitAge(shot.satellite.element.epoch, nowMs)];
+  const warning = !isOver && (news ?? stale);
+  return (
+    <View className="flex-row items-center">
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/transit/${id}`)}
+        className="min-h-14 flex-1 flex-row items-center gap-3 active:opacity-60"
+      >
+        {shot && (
+          <MiniDisc
+            element={shot.satellite.element}
+            observer={shot.spot}
+            body={body}
+            ms={shot.ms}
+            size={48}
+          />
+        )}
+        <View className="flex-1">
+          <Txt variant="value">{title}</Txt>
+          <Txt variant="label">
+            {shot && !isOver
+              ? `${format.day(shot.ms)}, ${transitClock(shot.ms, shot.uncertainty.timeS, format)}`
+              : format.dayTime(time)}
+          </Txt>
+          {isOver ? (
+            <Txt variant="label">Passed</Txt>
+          ) : (
+            shot && (
+              <Txt variant="label">{`${describeOutcome(shot)} · ${CERTAINTY_NAMES[shot.uncertainty.grade]}`}</Txt>
+            )
+          )}
+          {warning ? (
+            <Txt variant="label" tone="warning">
+              {warning}
+            </Txt>
+          ) : null}
+        </View>
+      </Pressable>
+      {(isOver || !shot) && (
+        <IconButton
+          icon="close"
+          label={`Remove ${title}`}
+          onPress={() => removeSavedTransit(id)}
+        />
+      )}
+    </View>
+  );
+};
+
+/** The coming ones first. Draws nothing while none is saved. */
+export const SavedTransits = () => {
+  const transits = useSavedTransitsStore((state) => state.transits);
+  const nowMs = useNow(MINUTE_MS);
+  const firstComing = transits.filter(
+    ({ time }) => toMs(time) + MINUTE_MS < nowMs,
+  ).length;
+  return transits.length === 0 ? null : (
+    <Card title="Saved transits" testID="saved-transits">
+      {[
+        ...transits.slice(firstComing),
+        ...transits.slice(0, firstComing).reverse(),
+      ].map((saved) => (
+        <SavedRow key={saved.id} {...{ saved, nowMs }} />
+      ))}
+    </Card>
+  );
+};

@@ -1,0 +1,53 @@
+import type { ShareKind } from '@/actions/share-transit';
+import { shareTransit } from '@/actions/share-transit';
+import type { Shot } from '@/astro/disc/shot';
+
+import type { IconName } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+import { Txt } from '../Txt';
+
+const CHOICES: {
+  kind: ShareKind;
+  title: string;
+  subtitle: string;
+  icon: IconName;
+}[] = [
+  {
+    kind: 'text',
+    title: 'As text',
+    subtitle: 'The time and place, for a message',
+    icon: 'text',
+  },
+  {
+    kind: 'gpx',
+    title: 'GPX file',
+    subtitle: 'The spot and path, for navigation apps',
+    icon: 'map-marker-path',
+  },
+  {
+    kind: 'kml',
+    title: 'KML file',
+    subtitle: 'The spot and path, for Google Earth',
+    icon: 'earth',
+  },
+];
+
+interface ShareSheetProps {
+  shot: Shot;
+  onClose(): void;
+}
+
+export const ShareSheet = ({ shot, onClose }: ShareSheetProps) => (
+  <Sheet title="Share this transit" onClose={onClose}>
+    {CHOICES.map(({ kind, ...row }) => (
+      // It closes afterwards, because iOS cannot present the system's sheet from one that is leaving.
+      <ListRow
+        key={kind}
+        {...row}
+        onPress={() => void shareTransit(shot, kind).then(onClose)}
+      />
+    ))}
+    <Txt variant="label">Each includes the coordinates of your spot.</Txt>
+  </Sheet>
+);

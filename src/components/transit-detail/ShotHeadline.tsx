@@ -1,0 +1,54 @@
+import { ScrollView, View } from 'react-native';
+
+import type { Shot } from '@/astro/disc/shot';
+import { GRADE_NAMES } from '@/helpers/quality-text';
+import { CERTAINTY_NAMES, describeOutcome } from '@/helpers/shot-text';
+import { plusMinusTime, transitClock } from '@/helpers/transit-figures';
+import { useFormat } from '@/hooks/useFormat';
+
+import { Badge } from '../Badge';
+import { Txt } from '../Txt';
+
+const CERTAINTY_DOTS = {
+  firm: 'accent',
+  likely: 'sunlit',
+  rough: 'warning',
+} as const;
+
+interface ShotHeadlineProps {
+  shot: Shot;
+}
+
+export const ShotHeadline = ({ shot }: ShotHeadlineProps) => {
+  const format = useFormat();
+  const { uncertainty, quality } = shot;
+  return (
+    <View testID="transit-headline" className="gap-1.5">
+      <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
+        <Txt variant="display" maxFontSizeMultiplier={1.3}>
+          {transitClock(shot.ms, uncertainty.timeS, format)}
+        </Txt>
+        <Txt tone="muted">{plusMinusTime(uncertainty.timeS)}</Txt>
+      </View>
+      {/* One line whatever it holds, so that the map below does not jump during a drag. */}
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ gap: 6 }}
+      >
+        <Badge
+          label={describeOutcome(shot)}
+          dot={shot.crosses ? 'accent' : 'muted'}
+        />
+        <Badge
+          label={CERTAINTY_NAMES[uncertainty.grade]}
+          dot={CERTAINTY_DOTS[uncertainty.grade]}
+        />
+        {quality.grade && (
+          <Badge label={`${GRADE_NAMES[quality.grade]} quality`} />
+        )}
+      </ScrollView>
+    </View>
+  );
+};
