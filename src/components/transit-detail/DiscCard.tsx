@@ -86,12 +86,12 @@ export const DiscCard = ({ shot }: DiscCardProps) => {
       >
         {size > 0 && <DiscCanvas {...{ shot, up, size, seconds }} />}
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         <Button
           label="Real time"
           name="Replay in real time"
           icon="play"
-          className="grow"
+          className="flex-1 !px-2"
           disabled={!showsPath}
           onPress={() => replay(1)}
         />
@@ -99,7 +99,7 @@ export const DiscCard = ({ shot }: DiscCardProps) => {
           label={`${factor}× ${isLeisurely ? 'faster' : 'slower'}`}
           name={`Replay ${factor} times ${isLeisurely ? 'faster' : 'slower'}`}
           icon={isLeisurely ? 'fast-forward' : 'play-speed'}
-          className="grow"
+          className="flex-1 !px-2"
           disabled={!showsPath}
           onPress={() => replay(isLeisurely ? 1 / factor : factor)}
         />

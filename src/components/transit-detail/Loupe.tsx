@@ -48,8 +48,13 @@ export const Loupe = ({
     { translateY: -fromY - along.value * sin },
   ]);
 
+  const opacity = useDerivedValue(() => (Math.abs(along.value) < size ? 1 : 0));
+
   return power < 2 ? null : (
-    <Group transform={[{ translateX: x }, { translateY: -corner }]}>
+    <Group
+      opacity={opacity}
+      transform={[{ translateX: x }, { translateY: -corner }]}
+    >
       <Circle cx={0} cy={0} r={lens} color={ink.palette.well} />
       <Group clip={rrect(rect(-lens, -lens, 2 * lens, 2 * lens), lens, lens)}>
         <Group transform={[{ scale: power }]}>

@@ -18,6 +18,7 @@ import { pointOnChord } from '@/astro/disc/chord';
 import type { Shot } from '@/astro/disc/shot';
 import { formatNumber } from '@/helpers/figures';
 import { silhouettePath } from '@/helpers/models/silhouette';
+import { formatAngle } from '@/helpers/shot-text';
 
 import type { Ink } from './CanvasLabel';
 import { CanvasLabel } from './CanvasLabel';
@@ -106,15 +107,9 @@ export const PassageScene = ({
 
   return (
     <>
-      {/* The band is filled behind the disc, so as not to tint it. */}
-      <Group transform={onPath}>
-        <Rect
-          x={-size}
-          y={-band}
-          width={2 * size}
-          height={2 * band}
-          opacity={0.2}
-        >
+      {/* The band is filled behind the disc, so as not to tint it. With no edge in view it would look like a halo. */}
+      <Group transform={onPath} opacity={bandEdges ? 0.2 : 0}>
+        <Rect x={-size} y={-band} width={2 * size} height={2 * band}>
           <RadialGradient
             c={{ x: 0, y: -aside }}
             r={size / 2}
@@ -180,6 +175,14 @@ export const PassageScene = ({
           />
         );
       })}
+      {bandEdges ? null : (
+        <CanvasLabel
+          text={`Path ± ${formatAngle(shot.uncertainty.discArcmin)}, wider than this view`}
+          x={0}
+          y={size / 2 - 9}
+          {...ink}
+        />
+      )}
       {shot.crosses && (
         <Loupe {...{ chord, layout, size, along, disc, satellite }} {...ink} />
       )}
