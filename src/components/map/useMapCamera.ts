@@ -11,14 +11,14 @@ import type { MapPoint } from '@/astro/mercator';
 import { nearestRepeat, worldPt } from '@/astro/mercator';
 
 import type { MapFocus } from './types';
-import type { Camera, MapFrame, Viewport } from './viewport';
+import type { MapFrame, Viewport } from './viewport';
 import { cameraFor, limitZoom, viewportOf, zoomAbout } from './viewport';
 
 const GLIDE = { duration: 250 };
 
 export interface MapCamera {
   view: DerivedValue<Viewport>;
-  /** These three are worklets, and take points. Each stops any glide. */
+  /** These three are worklets, and take points. A pan stops a fling, and lets a zoom finish. */
   panBy(x: number, y: number): void;
   fling(xPerS: number, yPerS: number): void;
   zoomAt(screen: MapPoint, steps: number): void;
@@ -45,13 +45,6 @@ export const useMapCamera = (frame: MapFrame, start: MapFocus): MapCamera => {
   );
 
   return useMemo(() => {
-    const jumpTo = (camera: Camera): void => {
-      'worklet';
-      x.set(camera.x);
-      y.set(camera.y);
-      zoom.set(camera.zoom);
-      aimedZoom.set(camera.zoom);
-    };
     const glideZoom = (to: number): void => {
       aimedZoom.set(to);
       zoom.set(withTiming(to, GLIDE));
@@ -62,11 +55,8 @@ export const useMapCamera = (frame: MapFrame, start: MapFocus): MapCamera => {
         'worklet';
         const from = current();
         const scale = worldPt(from.zoom);
-        jumpTo({
-          x: from.x - right / scale,
-          y: from.y - down / scale,
-          zoom: from.zoom,
-        });
+        x.set(from.x - right / scale);
+        y.set(from.y - down / scale);
       },
       fling: (xPerS, yPerS) => {
         'worklet';
@@ -78,7 +68,11 @@ export const useMapCamera = (frame: MapFrame, start: MapFocus): MapCamera => {
       },
       zoomAt: (screen, steps) => {
         'worklet';
-        jumpTo(zoomAbout(current(), screen, steps));
+        const to = zoomAbout(current(), screen, steps);
+        x.set(to.x);
+        y.set(to.y);
+        zoom.set(to.zoom);
+        aimedZoom.set(to.zoom);
       },
       stepZoom: (steps) => glideZoom(limitZoom(frame, aimedZoom.get() + steps)),
       glideTo: (focus) => {
