@@ -82,7 +82,9 @@ describe('uncertainty', () => {
     expect(toMs(last.time) - toMs(iss.element.epoch)).toBeGreaterThan(
       21 * DAY_MS,
     );
-    expect(first.uncertainty).toMatchObject({
+    const [dayOld] = findTransits(caseOf('01-central-iss'));
+    expect(first.uncertainty.grade).toBe('likely');
+    expect(dayOld!.uncertainty).toMatchObject({
       grade: 'firm',
       checkAgain: null,
       calibrated: true,
