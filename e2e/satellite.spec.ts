@@ -10,6 +10,9 @@ test('Satellite Detail shows live figures and a model that turns', async ({
   await expect(page.getByTestId('figure-Altitude')).toContainText(/4\d\d km/);
   await expect(page.getByTestId('figure-Speed')).toContainText(/7\.6\d km\/s/);
   await expect(page.getByTestId('figure-Period')).toContainText('1 h 32 min');
+  await expect(
+    page.getByRole('img', { name: /orbit and ground track of ISS/ }),
+  ).toBeVisible();
   const longitude = page.getByTestId('figure-Longitude');
   await expect(longitude).not.toHaveText((await longitude.textContent())!);
 

@@ -20,6 +20,8 @@ interface ModelViewerProps {
 }
 
 const MARGIN_PT = 16;
+/** Above and below, which keeps the model clear of its caption. */
+const CAPTION_PT = 28;
 
 /** A lit model that a sideways drag turns, and then also tilts. A vertical drag scrolls the page. */
 export const ModelViewer = ({ model }: ModelViewerProps) => {
@@ -40,7 +42,7 @@ export const ModelViewer = ({ model }: ModelViewerProps) => {
           const isTurning = turntable.advance(elapsedMs);
           const radiusPx = Math.min(
             (width / 2 - MARGIN_PT) / reach.x,
-            (height / 2 - MARGIN_PT) / reach.y,
+            (height / 2 - CAPTION_PT) / reach.y,
           );
           canvas.translate(width / 2, height / 2);
           drawModel(canvas, paint, model, turntable.pose, radiusPx);

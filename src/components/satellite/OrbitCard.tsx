@@ -10,6 +10,7 @@ import { useNow } from '@/hooks/useNow';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { OrbitPreview } from '../globe/OrbitPreview';
 import { OrbitStatusBadge } from '../orbits/OrbitStatusBadge';
 import { FigureGrid } from './FigureGrid';
 
@@ -26,8 +27,8 @@ export const OrbitCard = ({ satellite }: OrbitCardProps) => {
   const figures = {
     Period: formatDuration(orbit.periodMs),
     Inclination: formatDegrees(satellite.element.inclination, 1),
-    Perigee: format.distance(orbit.satrec.altp * EARTH_RADIUS_KM),
-    Apogee: format.distance(orbit.satrec.alta * EARTH_RADIUS_KM),
+    'Mean perigee': format.distance(orbit.satrec.altp * EARTH_RADIUS_KM),
+    'Mean apogee': format.distance(orbit.satrec.alta * EARTH_RADIUS_KM),
   };
   return (
     <Card
@@ -35,6 +36,7 @@ export const OrbitCard = ({ satellite }: OrbitCardProps) => {
       testID="orbit"
       aside={<OrbitStatusBadge satellite={satellite} />}
     >
+      <OrbitPreview satellite={satellite} />
       <FigureGrid figures={figures} />
       <Button
         icon="earth"

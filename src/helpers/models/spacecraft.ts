@@ -214,7 +214,7 @@ export const MODELS: Record<ModelName, Model> = {
     pitchDeg: 20,
   },
   starlink: {
-    title: 'Starlink v1.5',
+    title: 'Starlink (v1.5 shown)',
     build: buildStarlink,
     yawDeg: -32,
     pitchDeg: 24,
