@@ -1,5 +1,7 @@
+import { satellitesWith } from '@test/catalog';
 import { anyElement, anyObserver, EPOCH } from '@test/elements';
 import catalog from '@test/fixtures/reference/catalog300.json';
+import { hasRealData, readReal } from '@test/real-data';
 import fc from 'fast-check';
 
 import { readElements } from '@/formats';
@@ -349,3 +351,28 @@ test('a 2.6° pass is listed and opens at a minimum of 0°, and is absent at 10�
   );
   expect(listed(10)).toBeUndefined();
 });
+
+(hasRealData ? test : test.skip)(
+  'of every active satellite, none that is left out could be seen',
+  () => {
+    const { elements } = readElements(
+      readReal('elements/active-2026-08-22.tle'),
+    );
+    const known = satellitesWith(elements).filter(
+      ({ intrinsicMag }) => intrinsicMag !== undefined,
+    );
+    const span = {
+      startMs: toMs('2026-08-22T20:30:00Z'),
+      endMs: toMs('2026-08-22T22:00:00Z'),
+    };
+    const ids = (search: PassSearch) =>
+      visibleIn(search)
+        .map(({ id }) => id)
+        .sort();
+    const search = tonightSearch(known, new Set(), LONDON, span, LIMITS);
+    const found = ids(search);
+    expect(search.satellites.length).toBeLessThan(known.length / 4);
+    expect(found.length).toBeGreaterThan(30);
+    expect(found).toEqual(ids({ ...search, satellites: known }));
+  },
+);
