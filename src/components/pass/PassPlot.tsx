@@ -39,9 +39,11 @@ export const PassPlot = ({
   const { site, track, marks } = useMemo(() => {
     const place = createSite(observer);
     const { rise, set } = watchedPart(pass);
+    const from = format.time(rise.time);
+    const until = format.time(set.time);
     const fixed: SkyMark[] = [
-      { ...rise, label: format.time(rise.time) },
-      { ...set, label: format.time(set.time) },
+      { ...rise, label: from },
+      { ...set, label: until === from ? undefined : until },
       {
         ...bodyLookAngles('moon', place, toMs(pass.peak.time)),
         kind: 'moon',

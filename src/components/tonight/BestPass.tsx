@@ -11,11 +11,11 @@ interface BestPassProps {
   passes: PassesOfNight;
 }
 
-/** Puts one pass within reach without scrolling: the next station or favourite, or else the brightest. */
+/** Puts one pass within reach without scrolling: the brightest of a station or favourite, or else of all. */
 export const BestPass = ({ passes }: BestPassProps) => {
   const { featured, others, done, progress, nowMs } = passes;
-  const [next] = featured;
-  const best = next ?? (done ? [...others].sort(byBrightness)[0] : undefined);
+  const choices = featured.length > 0 || !done ? featured : others;
+  const [best] = [...choices].sort(byBrightness);
   if (done && !best) return null;
   return (
     <Card title="Best pass to catch" testID="best-pass">

@@ -53,7 +53,7 @@ export const TonightsPasses = ({ passes, night }: TonightsPassesProps) => {
       {done && !error && count === 0 && (
         <EmptyState
           icon="satellite-variant"
-          title={`No ${nowMs > night.startMs ? 'more ' : ''}visible passes tonight`}
+          title={`No ${night.dusk && nowMs > night.dusk.startMs ? 'more ' : ''}visible passes tonight`}
           text={
             night.dusk
               ? 'A lower elevation or a fainter magnitude may show some.'
@@ -69,7 +69,7 @@ export const TonightsPasses = ({ passes, night }: TonightsPassesProps) => {
           {featured.length > 0 ? (
             <PassList entries={featured} nowMs={nowMs} />
           ) : (
-            <Txt className="py-2">None is visible tonight.</Txt>
+            <Txt className="py-2">None to see tonight.</Txt>
           )}
         </View>
       )}
