@@ -25,7 +25,7 @@ export type PassTarget = Pick<Satellite, 'element' | 'intrinsicMag'>;
 /** Each of the four conditions, by how it fails. */
 export type Obstacle = 'low' | 'daylight' | 'shadow' | 'faint';
 
-export interface VisibleEdge extends PassPoint {
+interface VisibleEdge extends PassPoint {
   /** What hides the satellite beyond this point. */
   obstacle: Obstacle;
 }
@@ -58,7 +58,7 @@ type Curve = (ms: number) => number;
 const TOLERANCE_MS = 50;
 const BRIGHTEST_TOLERANCE_MS = 1000;
 
-export const passId = (noradId: number, peakMs: number): string =>
+const passId = (noradId: number, peakMs: number): string =>
   `${noradId}-${Math.round(peakMs / 1000)}`;
 
 export const readPassId = (
