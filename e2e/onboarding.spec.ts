@@ -65,7 +65,7 @@ test('the GPS sets the location, and a pasted pair and a height in feet replace 
   await expect(page.getByTestId('figure-Position')).toContainText(
     '118.2500° W',
   );
-  await expect(page.getByTestId('figure-Height')).toContainText('1,000 ft');
+  await expect(page.getByTestId('figure-Elevation')).toContainText('1,000 ft');
   await expect(page.getByTestId('figure-Times in')).toContainText(
     'Los Angeles',
   );

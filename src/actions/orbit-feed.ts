@@ -80,7 +80,7 @@ const STAND_IN_FEED = {
 export const ORB_SOURCE: Source = {
   name: 'orb',
   title: 'Orbits (Orb)',
-  hint: 'Orb’s JSON, OMM JSON or CSV, or TLE. Write {group} where the name of a group goes.',
+  hint: 'Orb’s JSON, OMM JSON or CSV, or TLE. Write {group} where the name of a group goes. The app’s guide to data sources lists public addresses.',
   isLocalAddress: isStandIn,
   feeds: () => {
     const address = addressOf('orb');

@@ -57,9 +57,12 @@ export const download = async (
       header: (name) => headers[name.toLowerCase()],
     };
   } catch (error) {
+    const advice = /^http:/i.test(url)
+      ? ' Phones allow only https:// addresses.'
+      : '';
     throw new Error(
       cause ??
-        `The server could not be reached, or the reply was cut off (${messageOf(error)}).`,
+        `The server could not be reached, or the reply was cut off (${messageOf(error)}).${advice}`,
     );
   } finally {
     clearTimeout(timer);

@@ -22,10 +22,10 @@ export const Onboarding = () => {
       icon="orbit"
       title="Get fresh orbits"
       text="Orbits drift within days. Give an address and the app keeps them fresh, or import a file. You can also do this later, in Settings."
+      footer={<Button kind="primary" label="Continue" onPress={finish} />}
       onBack={() => setStep('location')}
     >
       <OrbitSources />
-      <Button kind="primary" label="Continue" onPress={finish} />
     </OnboardingStep>
   );
 };

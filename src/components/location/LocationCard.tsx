@@ -29,7 +29,7 @@ export const LocationCard = ({ location }: LocationCardProps) => {
         label="Position"
         value={`${formatLatitude(location.lat, 4)}\n${formatLongitude(location.lon, 4)}`}
       />
-      <Figure label="Height" value={format.height(location.elevationM)} />
+      <Figure label="Elevation" value={format.height(location.elevationM)} />
       <Figure label="Times in" value={format.zone(nowMs)} />
     </Card>
   );

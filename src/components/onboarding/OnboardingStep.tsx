@@ -17,6 +17,8 @@ interface OnboardingStepProps {
   title: string;
   text: string;
   onBack?(): void;
+  /** Stays at the bottom while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export const OnboardingStep = ({
   title,
   text,
   onBack,
+  footer,
   children,
 }: OnboardingStepProps) => (
   <View className="flex-1 bg-page">
@@ -45,18 +48,30 @@ export const OnboardingStep = ({
                 Step {step} of {STEP_COUNT}
               </Txt>
             </View>
-            <View className="size-14 items-center justify-center rounded-xl bg-card">
-              <Icon name={icon} size={32} color="accent" />
+            <View className="flex-row items-center gap-3">
+              <View className="size-12 items-center justify-center rounded-xl bg-card">
+                <Icon name={icon} size={28} color="accent" />
+              </View>
+              <Txt
+                variant="title"
+                role="heading"
+                aria-level={1}
+                className="flex-1"
+              >
+                {title}
+              </Txt>
             </View>
-            <Txt variant="display" role="heading" aria-level={1}>
-              {title}
-            </Txt>
             <Txt tone="muted" className="pb-2">
               {text}
             </Txt>
             {children}
           </View>
         </ScrollView>
+        {footer ? (
+          <View className="w-full max-w-xl gap-3 self-center px-4 py-3">
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   </View>

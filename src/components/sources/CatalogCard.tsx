@@ -17,7 +17,7 @@ export const CatalogCard = () => {
       title={formatCount(count, 'satellite')}
       aside={
         <Badge
-          label={isBundled ? 'Bundled orbits' : `Orbits ${updated}`}
+          label={isBundled ? 'bundled' : updated}
           dot={staleness ? 'warning' : 'accent'}
         />
       }
