@@ -2,16 +2,17 @@ import { storesRestored } from '@/stores/restore';
 
 import { watchAurora } from './aurora';
 import { loadCatalog } from './catalog';
+import { watchExtras } from './extras';
 import { watchLocation } from './location';
 import { watchReminders } from './reminders';
 import { watchSavedTransits } from './saved-transits';
 import { watchSources } from './sources';
 
-/** Reads everything that the first screen needs. */
-export const restoreApp = async (): Promise<void> => {
-  await storesRestored();
-  await loadCatalog();
-};
+let restoration: Promise<void> | undefined;
+
+/** Reads everything that the first screen needs, once: a background refresh may share the process. */
+export const restoreApp = (): Promise<void> =>
+  (restoration ??= storesRestored().then(loadCatalog));
 
 /** Each starts work that follows the stores while the app is open, and returns how to stop it. */
 const WATCHERS: (() => () => void)[] = [
@@ -20,6 +21,7 @@ const WATCHERS: (() => () => void)[] = [
   watchAurora,
   watchSavedTransits,
   watchReminders,
+  watchExtras,
 ];
 
 export const startWatchers = (): (() => void) => {

@@ -9,7 +9,7 @@ const DIPOLE_AXIS = unit({ x: 1410.3, y: -4545.5, z: 29_350 });
 export const KP_PERIOD_MS = 3 * HOUR_MS;
 
 /** A value is published after its period ends and stays the newest for another; one hour is slack. */
-const KP_LIFE_MS = 2 * KP_PERIOD_MS + HOUR_MS;
+export const KP_LIFE_MS = 2 * KP_PERIOD_MS + HOUR_MS;
 
 export const geomagneticLatitudeDeg = ({ lat, lon }: LatLon): number => {
   const cosLat = Math.cos(lat * RAD_PER_DEG);

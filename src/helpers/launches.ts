@@ -43,20 +43,26 @@ const PERIODS = {
   decade: { pattern: 'yyyy', days: 3653 },
 };
 
-const periodOf = ({ precision }: Launch) =>
+type LaunchTime = Pick<Launch, 'netTime' | 'precision'>;
+
+const periodOf = ({ precision }: LaunchTime) =>
   precision === 'minute' || precision === 'hour' ? null : PERIODS[precision];
 
 /** Whether the time of day is known, so that a countdown or a calendar entry makes sense. */
-export const hasLaunchTime = (launch: Launch): boolean => !periodOf(launch);
+export const hasLaunchTime = (launch: LaunchTime): boolean => !periodOf(launch);
+
+/** When a launch with no result stops counting as upcoming. */
+export const launchOverMs = (launch: LaunchTime): number =>
+  Date.parse(launch.netTime) +
+  GRACE_MS +
+  (periodOf(launch)?.days ?? 0) * DAY_MS;
 
 export const isLaunchOver = (launch: Launch, nowMs: number): boolean =>
-  ENDED.includes(launch.status) ||
-  nowMs - Date.parse(launch.netTime) >
-    GRACE_MS + (periodOf(launch)?.days ?? 0) * DAY_MS;
+  ENDED.includes(launch.status) || nowMs > launchOverMs(launch);
 
 /** "Tue 21 Jul, 22:15" in the user's zone, or a period such as "July 2026". */
 export const formatLaunchTime = (
-  launch: Launch,
+  launch: LaunchTime,
   format: TimeFormat,
 ): string => {
   const { netTime, precision } = launch;

@@ -7,6 +7,7 @@ import './orbit-groups.store';
 import './launches.store';
 import './globe.store';
 import './crew.store';
+import './countdowns.store';
 import './clouds.store';
 import './camera.store';
 import './feeds.store';

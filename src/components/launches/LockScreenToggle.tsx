@@ -1,4 +1,4 @@
-import { setLaunchFollowed } from '@/actions/launches';
+import { hasLockScreen, switchCountdown } from '@/actions/countdowns';
 import { Toggle } from '@/components/Toggle';
 import { useFollowedLaunchesStore } from '@/stores/launches.store';
 
@@ -18,9 +18,10 @@ export const LockScreenToggle = ({
   return (
     <Toggle
       label="Lock Screen countdown"
+      hint={hasLockScreen ? undefined : 'Shows only in the full phone app'}
       value={isFollowed}
       disabled={!canCountDown && !isFollowed}
-      onChange={(value) => setLaunchFollowed(launchId, value)}
+      onChange={(value) => void switchCountdown(launchId, value)}
     />
   );
 };

@@ -1,0 +1,14 @@
+import { refreshAurora } from './aurora';
+import { publishSummary } from './extras';
+import { resyncReminders } from './reminders';
+import { refreshSources } from './sources';
+import { restoreApp } from './startup';
+
+/** One turn with the app closed. The system may cut it short, so the quick and urgent parts go first. */
+export const refreshInBackground = async (): Promise<void> => {
+  await restoreApp();
+  await refreshAurora();
+  await refreshSources();
+  await resyncReminders();
+  await publishSummary();
+};

@@ -1,0 +1,4 @@
+import type { Outlets } from './types';
+
+/** A browser has none. */
+export const outlets: Outlets = {};
