@@ -51,7 +51,8 @@ const readXml = (file) =>
     attributeNamePrefix: '',
     removeNSPrefix: true,
   }).parse(read(file));
-const readPlist = (file) => require('@expo/plist').default.parse(read(file));
+const plist = createRequire(require.resolve('expo-widgets'))('@expo/plist');
+const readPlist = (file) => plist.default.parse(read(file));
 
 const IOS = 'ios/SatellitePassTracker';
 const ANDROID = 'android/app/src/main';
@@ -110,6 +111,10 @@ test('iOS: only the permissions that are used, each with a purpose of our own', 
   ]);
   for (const key of keys) assert.doesNotMatch(info[key], /PRODUCT_NAME/);
   assert.deepEqual(info.UIBackgroundModes.sort(), ['fetch', 'processing']);
+});
+
+test('iOS: a shortcut that starts the app becomes its first link', () => {
+  assert.match(read(`${IOS}/AppDelegate.swift`), /"satpass:\/" \+ item\.type/);
 });
 
 test('iOS: AsyncStorage goes into the backup', () => {

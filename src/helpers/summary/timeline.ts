@@ -75,7 +75,7 @@ export const passesAt = (
     passes,
     whyNone:
       ms < sky.untilMs
-        ? `No bright pass before ${timeFormat(timeZone).day(sky.untilMs)}`
+        ? `No bright pass before ${timeFormat(timeZone).pattern(sky.untilMs, 'EEEE')}`
         : NEEDS_UPDATE,
   };
 };
