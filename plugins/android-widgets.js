@@ -20,7 +20,9 @@ const OPEN_ON_TAP = ` {
 `;
 
 const editEach = (folder, suffix, edit) => {
-  for (const name of readdirSync(folder).filter((file) => file.endsWith(suffix))) {
+  for (const name of readdirSync(folder).filter((file) =>
+    file.endsWith(suffix),
+  )) {
     const file = path.join(folder, name);
     writeFileSync(file, edit(readFileSync(file, 'utf8')));
   }
@@ -31,14 +33,21 @@ module.exports = (config) =>
   withFinalizedMod(config, [
     'android',
     (mod) => {
-      const main = path.join(mod.modRequest.platformProjectRoot, 'app/src/main');
+      const main = path.join(
+        mod.modRequest.platformProjectRoot,
+        'app/src/main',
+      );
       editEach(path.join(main, 'res/xml'), '_info.xml', (xml) =>
-        xml.replace('updatePeriodMillis="0"', `updatePeriodMillis="${REDRAW_MS}"`),
+        xml.replace(
+          'updatePeriodMillis="0"',
+          `updatePeriodMillis="${REDRAW_MS}"`,
+        ),
       );
       editEach(
         path.join(main, 'java', ...mod.android.package.split('.')),
         'Provider.kt',
-        (kotlin) => kotlin.replace(/(?<=AppWidgetProvider\("\w+"\))\s*$/, OPEN_ON_TAP),
+        (kotlin) =>
+          kotlin.replace(/(?<=AppWidgetProvider\("\w+"\))\s*$/, OPEN_ON_TAP),
       );
       return mod;
     },

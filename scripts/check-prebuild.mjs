@@ -84,7 +84,10 @@ test('iOS: the app embeds the widgets and the watch app, and compiles the intent
 
 test('iOS: the extension has both widgets and the Live Activity, and shares the app group', () => {
   for (const widget of [...Object.keys(WIDGETS), 'WidgetLiveActivity'])
-    assert.ok(read('ios/ExpoWidgetsTarget/index.swift').includes(`${widget}()`), widget);
+    assert.ok(
+      read('ios/ExpoWidgetsTarget/index.swift').includes(`${widget}()`),
+      widget,
+    );
   assert.equal(info.NSSupportsLiveActivities, true);
   for (const file of [
     `${IOS}/SatellitePassTracker.entitlements`,
@@ -101,7 +104,9 @@ test('iOS: the extension has both widgets and the Live Activity, and shares the 
 });
 
 test('iOS: only the permissions that are used, each with a purpose of our own', () => {
-  const keys = Object.keys(info).filter((key) => key.includes('UsageDescription'));
+  const keys = Object.keys(info).filter((key) =>
+    key.includes('UsageDescription'),
+  );
   assert.deepEqual(keys.sort(), [
     'NSCalendarsUsageDescription',
     'NSCalendarsWriteOnlyAccessUsageDescription',
@@ -124,7 +129,9 @@ test('iOS: AsyncStorage goes into the backup', () => {
 test('Android: each widget redraws by itself and opens the app', () => {
   for (const [widget, resource] of Object.entries(WIDGETS)) {
     assert.ok(
-      manifest.application.receiver.some(({ name }) => name === `.${widget}Provider`),
+      manifest.application.receiver.some(
+        ({ name }) => name === `.${widget}Provider`,
+      ),
     );
     const provider = readXml(`${ANDROID}/res/xml/${resource}_info.xml`);
     assert.equal(provider['appwidget-provider'].updatePeriodMillis, '1800000');
@@ -135,7 +142,9 @@ test('Android: each widget redraws by itself and opens the app', () => {
   }
   // The override reads the link under a name that is private to the package.
   assert.match(
-    read('node_modules/expo-widgets/android/src/main/java/expo/modules/widgets/WidgetInteractionAction.kt'),
+    read(
+      'node_modules/expo-widgets/android/src/main/java/expo/modules/widgets/WidgetInteractionAction.kt',
+    ),
     /"expo\.modules\.widgets\.extra\.TARGET"/,
   );
 });
@@ -168,9 +177,12 @@ test('Android: only the permissions that are used, counting those that libraries
 test('Android: the backup holds AsyncStorage and nothing else, so no coordinates', () => {
   const { allowBackup, fullBackupContent, dataExtractionRules } =
     manifest.application;
-  const rules = (resource) => readXml(`${ANDROID}/res/${resource.slice(1)}.xml`);
+  const rules = (resource) =>
+    readXml(`${ANDROID}/res/${resource.slice(1)}.xml`);
   const [, database] = /DATABASE_NAME = "(\w+)"/.exec(
-    read('node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java'),
+    read(
+      'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+    ),
   );
   const only = { include: { domain: 'database', path: database } };
   assert.equal(allowBackup, 'true');
@@ -183,6 +195,8 @@ test('Android: the backup holds AsyncStorage and nothing else, so no coordinates
 test('both: links of the scheme that the widgets use open the app', () => {
   assert.ok(info.CFBundleURLTypes[0].CFBundleURLSchemes.includes('satpass'));
   assert.ok(
-    manifest.application.activity['intent-filter'].some(({ data }) => data?.scheme === 'satpass'),
+    manifest.application.activity['intent-filter'].some(
+      ({ data }) => data?.scheme === 'satpass',
+    ),
   );
 });

@@ -29,11 +29,13 @@ const instances = () => [...system.shown.keys()].map(instance);
 export const nativeWidgets = {
   Widget: class {
     constructor(private name: string) {}
-    updateTimeline = (entries: unknown) => system.widgets.set(this.name, entries);
+    updateTimeline = (entries: unknown) =>
+      system.widgets.set(this.name, entries);
     updateSnapshot = this.updateTimeline;
   },
   LiveActivityFactory: class {
-    start = (props: string) => show(`activity-${system.starts}`, JSON.parse(props));
+    start = (props: string) =>
+      show(`activity-${system.starts}`, JSON.parse(props));
     getInstances = instances;
   },
   CustomNotificationFactory: class {

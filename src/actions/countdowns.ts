@@ -21,7 +21,9 @@ export const switchCountdown = async (
   isOn: boolean,
 ): Promise<void> => {
   if (isOn && outlets.lockScreen?.needsNotifications && !(await askToNotify()))
-    showError('The countdown needs notifications. Allow them in the system settings.');
+    showError(
+      'The countdown needs notifications. Allow them in the system settings.',
+    );
   else setLaunchFollowed(launchId, isOn);
 };
 

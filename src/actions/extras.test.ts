@@ -13,7 +13,10 @@ import { runJob } from '@/services/jobs/runner.service';
 import { useCatalogStore } from '@/stores/catalog.store';
 import { useExtrasStore } from '@/stores/extras.store';
 import { useForegroundStore } from '@/stores/foreground.store';
-import { useFollowedLaunchesStore, useLaunchesStore } from '@/stores/launches.store';
+import {
+  useFollowedLaunchesStore,
+  useLaunchesStore,
+} from '@/stores/launches.store';
 import { useLocationStore } from '@/stores/location.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useSourcesStore } from '@/stores/sources.store';
@@ -38,8 +41,9 @@ jest.mock('@/services/jobs/runner.service', () => ({
   runJob: jest.fn(jest.requireActual('@/services/jobs/runner.service').runJob),
 }));
 jest.mock('@/services/extras/outlets.service', () => ({ outlets: {} }));
-jest.mock('expo-widgets/build/ExpoWidgets', () =>
-  jest.requireActual('@test/widgets-stand-in').nativeWidgets,
+jest.mock(
+  'expo-widgets/build/ExpoWidgets',
+  () => jest.requireActual('@test/widgets-stand-in').nativeWidgets,
 );
 jest.mock('@/services/extras/ios-layouts', () => ({}));
 jest.mock('@/services/extras/android-layouts', () => ({}));
@@ -69,12 +73,22 @@ beforeEach(async () => {
   jest.clearAllMocks();
   resetRecorder();
   for (const key of Object.keys(outlets)) delete outlets[key];
-  Object.assign(system, { widgets: new Map(), shown: new Map(), starts: 0, refuses: false });
-  useCatalogStore.setState({ satellites: [ISS], byId: new Map([[ISS.noradId, ISS]]) });
+  Object.assign(system, {
+    widgets: new Map(),
+    shown: new Map(),
+    starts: 0,
+    refuses: false,
+  });
+  useCatalogStore.setState({
+    satellites: [ISS],
+    byId: new Map([[ISS.noradId, ISS]]),
+  });
   useLocationStore.setState({
     location: { ...HOME, source: 'manual', updatedAt: toIso(NOW_MS) },
   });
-  useSourcesStore.setState({ addresses: { launches: 'https://127.0.0.1/launches' } });
+  useSourcesStore.setState({
+    addresses: { launches: 'https://127.0.0.1/launches' },
+  });
   useFollowedLaunchesStore.setState({ ids: [] });
   useForegroundStore.setState({ isForeground: true });
 });
@@ -103,7 +117,9 @@ describe.each(['ios', 'android'] as const)('the countdown on %s', (os) => {
   test('with no news it waits after lift-off, then ends', async () => {
     mockNowMs = LAUNCH_MS + HOUR_MS;
     await publishSummary();
-    expect(shown()).toMatchObject([{ isTicking: false, status: 'Awaiting news' }]);
+    expect(shown()).toMatchObject([
+      { isTicking: false, status: 'Awaiting news' },
+    ]);
     mockNowMs = LAUNCH_MS + 4 * HOUR_MS;
     await publishSummary();
     expect([shown(), followed()]).toEqual([[], []]);
@@ -195,5 +211,7 @@ test('a background turn fetches Kp, alerts and updates the widget', async () => 
   });
   await refreshInBackground();
   expect(JSON.stringify(recorder.history)).toContain('Aurora alert: Kp 7');
-  expect(system.widgets.get('SpaceWeather').timeline[0].value.figure).toBe('Kp 7');
+  expect(system.widgets.get('SpaceWeather').timeline[0].value.figure).toBe(
+    'Kp 7',
+  );
 });

@@ -41,7 +41,9 @@ const findPasses = async (observer: Observer): Promise<Found> => {
   const satellites = tonightSearch(
     useCatalogStore
       .getState()
-      .satellites.filter((each) => each.notable || isFeatured(each, favoriteIds)),
+      .satellites.filter(
+        (each) => each.notable || isFeatured(each, favoriteIds),
+      ),
     favoriteIds,
     observer,
     span,

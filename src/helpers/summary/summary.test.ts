@@ -12,33 +12,46 @@ import { passCard, weatherCard } from './widget-cards';
 
 const summary = summaryWith();
 const firstEndMs = toMs(PASSES[0]!.visiblePart!.end.time);
-const READERS = [passCard, weatherCard, watchScreen, nextPassAnswer, tonightAnswer];
+const READERS = [
+  passCard,
+  weatherCard,
+  watchScreen,
+  nextPassAnswer,
+  tonightAnswer,
+];
 
 test('the summary lists the passes to come in order, and holds no coordinates', () => {
-  const later = summaryWith({ nowMs: firstEndMs, passes: [...PASSES].reverse() });
+  const later = summaryWith({
+    nowMs: firstEndMs,
+    passes: [...PASSES].reverse(),
+  });
   expect(later.sky!.passes.map(({ id }) => id)).toEqual(
     PASSES.slice(1).map(({ id }) => id),
   );
   const text = JSON.stringify(summary);
   expect(text).not.toMatch(/"(pad)?(lat|lon)|elevationM/i);
-  for (const value of [HOME.lat, -HOME.lon]) expect(text).not.toContain(`${value}`);
+  for (const value of [HOME.lat, -HOME.lon])
+    expect(text).not.toContain(`${value}`);
 });
 
-test.each(READERS)('the timeline of %p says at any moment what it would say then', (reader) => {
-  const valueAt = reader as (of: Summary, ms: number) => unknown;
-  const timeline = timelineOf(summary, valueAt);
-  expect(timeline.every(({ fromMs }) => Number.isInteger(fromMs))).toBe(true);
-  // iOS cannot store a null.
-  expect(JSON.stringify(timeline)).not.toContain('null');
-  fc.assert(
-    fc.property(fc.integer({ min: 0, max: 7 * 24 * 60 }), (minutes) => {
-      const ms = NOW_MS + minutes * 60_000;
-      const shown = timeline.findLast(({ fromMs }) => fromMs <= ms)!;
-      expect(shown.value).toEqual(valueAt(summary, ms));
-    }),
-  );
-  expect(JSON.stringify(timeline.at(-1))).toContain('Open the app to update');
-});
+test.each(READERS)(
+  'the timeline of %p says at any moment what it would say then',
+  (reader) => {
+    const valueAt = reader as (of: Summary, ms: number) => unknown;
+    const timeline = timelineOf(summary, valueAt);
+    expect(timeline.every(({ fromMs }) => Number.isInteger(fromMs))).toBe(true);
+    // iOS cannot store a null.
+    expect(JSON.stringify(timeline)).not.toContain('null');
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 7 * 24 * 60 }), (minutes) => {
+        const ms = NOW_MS + minutes * 60_000;
+        const shown = timeline.findLast(({ fromMs }) => fromMs <= ms)!;
+        expect(shown.value).toEqual(valueAt(summary, ms));
+      }),
+    );
+    expect(JSON.stringify(timeline.at(-1))).toContain('Open the app to update');
+  },
+);
 
 test('the pass widget moves on when a pass ends, and links to the pass that it shows', () => {
   const [first, second] = timelineOf(summary, passCard);
@@ -72,7 +85,9 @@ test('an empty list says why', () => {
     'No bright pass before Sunday',
   );
   const nowhere = summaryWith({ observer: null });
-  expect(tonightAnswer(nowhere, NOW_MS)).toBe('Open the app to set a location.');
+  expect(tonightAnswer(nowhere, NOW_MS)).toBe(
+    'Open the app to set a location.',
+  );
   expect(watchScreen(nowhere, NOW_MS).note).toMatch(/set a location/);
   expect(weatherCard(nowhere, NOW_MS).detail).toBe('Moderate storm (G2)');
 });
@@ -121,6 +136,8 @@ test('the watch and Siri say when and where to look', () => {
 
 test('tonight’s clouds count for tonight only', () => {
   const cloudy = summaryWith({ cloudCover: 1 });
-  expect(tonightAnswer(cloudy, NOW_MS)).toMatch(/^Poor: 0 out of 100\. Dark from/);
+  expect(tonightAnswer(cloudy, NOW_MS)).toMatch(
+    /^Poor: 0 out of 100\. Dark from/,
+  );
   expect(tonightAnswer(cloudy, NOW_MS + DAY_MS)).toMatch(/clouds unknown/);
 });

@@ -107,7 +107,7 @@ const nightsFrom = (
   { nowMs, cloudCover }: SummaryInputs,
 ): SummaryNight[] => {
   const nights: SummaryNight[] = [];
-  for (let ms = nowMs; ms < nowMs + SUMMARY_DAYS * DAY_MS; ) {
+  for (let ms = nowMs; ms < nowMs + SUMMARY_DAYS * DAY_MS;) {
     const night = nightAt(observer, ms);
     const clouds = nights.length === 0 ? cloudCover : null;
     nights.push({
@@ -132,7 +132,8 @@ const skyFrom = (observer: Observer, inputs: SummaryInputs): Summary['sky'] => {
   return {
     passes: passes.slice(0, MAX_PASSES),
     untilMs: passes[MAX_PASSES]?.startMs ?? inputs.searchedUntilMs,
-    epoch: inputs.byId.get(STATION_IDS[0]!)?.element.epoch ?? toIso(inputs.nowMs),
+    epoch:
+      inputs.byId.get(STATION_IDS[0]!)?.element.epoch ?? toIso(inputs.nowMs),
     nights: nightsFrom(observer, inputs),
   };
 };

@@ -1,9 +1,5 @@
 // The watch app's one screen. targets/watch/PhoneLink.swift decodes these shapes.
-import {
-  compassPoint,
-  formatDegrees,
-  formatMagnitude,
-} from '../figures';
+import { compassPoint, formatDegrees, formatMagnitude } from '../figures';
 import { timeFormat } from '../times';
 import type { Summary, SummaryPass } from './summary';
 import { orbitWarning, passesAt } from './timeline';

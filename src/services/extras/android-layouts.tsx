@@ -63,7 +63,9 @@ export const countdownLayout: CustomNotificationComponent<Countdown> = (
   const colors = countdown.colors;
   return {
     collapsed: (
-      <Column modifiers={[fillMaxWidth(), background(colors.card), paddingAll(4)]}>
+      <Column
+        modifiers={[fillMaxWidth(), background(colors.card), paddingAll(4)]}
+      >
         <Text color={colors.ink} maxLines={1} style={{ fontWeight: 'bold' }}>
           {countdown.title}
         </Text>

@@ -60,12 +60,17 @@ describe('iOS', () => {
   test('a widget shows its card, and a tap opens its link', () => {
     const lines = [card.heading, card.figure, card.detail];
     expect(textsIn(widget(card, 'systemSmall'))).toEqual(lines);
-    expect(textsIn(widget(card, 'systemMedium'))).toEqual([...lines, card.footer]);
+    expect(textsIn(widget(card, 'systemMedium'))).toEqual([
+      ...lines,
+      card.footer,
+    ]);
     expect(widget(card, 'systemSmall').props.modifiers).toContainEqual({
       $type: 'widgetURL',
       url: card.url,
     });
-    expect(textsIn(widget({}, 'systemSmall'))).toEqual(['Open the app to begin']);
+    expect(textsIn(widget({}, 'systemSmall'))).toEqual([
+      'Open the app to begin',
+    ]);
   });
 
   test.each(['systemSmall', 'systemMedium', 'accessoryRectangular'])(
@@ -82,7 +87,9 @@ describe('iOS', () => {
       expect(timers(section)).toEqual([
         { lower: NOW_MS, upper: Date.parse('2026-08-19T14:30:00Z') },
       ]);
-    const { banner } = render(ios.countdownLayout, countdown, { isStale: true });
+    const { banner } = render(ios.countdownLayout, countdown, {
+      isStale: true,
+    });
     expect(timers(banner)).toEqual([]);
     expect(textsIn(banner)).toContain('Awaiting news');
   });
@@ -103,7 +110,9 @@ describe('Android', () => {
   });
 
   test('the notification names the launch and its time', () => {
-    expect(textsIn(render(android.countdownLayout, countdown).collapsed)).toEqual([
+    expect(
+      textsIn(render(android.countdownLayout, countdown).collapsed),
+    ).toEqual([
       'Test Rocket | Ocean Survey',
       'Go · Wed 19 Aug, 15:30, London time (UTC+1)',
     ]);
