@@ -1,16 +1,18 @@
 // Times and durations as the app shows them.
 
-import { TZDate } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/astro/constants';
+
+import { isKnownZone, zoneOffsetMs } from './time-zone';
 
 /** An ISO string, or ms since 1970. */
 export type Instant = string | number;
 
 export interface TimeFormat {
   timeZone: string;
-  /** In any pattern of date-fns. */
+  /** In any pattern of date-fns that has no time zone in it. */
   pattern(at: Instant, pattern: string): string;
   /** 21:04 */
   time(at: Instant): string;
@@ -24,9 +26,19 @@ export interface TimeFormat {
   zone(at: Instant): string;
 }
 
-export const timeFormat = (timeZone: string): TimeFormat => {
+/** "UTC−7", "UTC+5:30" */
+const formatOffset = (ms: number): string =>
+  ms === 0
+    ? 'UTC'
+    : `UTC${ms < 0 ? '−' : '+'}${format(new UTCDate(Math.abs(ms)), 'H:mm').replace(':00', '')}`;
+
+/** An older phone may not know a young zone. Its times are then in UTC, and named so. */
+export const timeFormat = (wantedZone: string): TimeFormat => {
+  const timeZone = isKnownZone(wantedZone) ? wantedZone : 'UTC';
+  const offsetMs = (at: Instant): number =>
+    zoneOffsetMs(timeZone, +new Date(at));
   const pattern = (at: Instant, layout: string): string =>
-    format(new TZDate(+new Date(at), timeZone), layout);
+    format(new UTCDate(+new Date(at) + offsetMs(at)), layout);
   return {
     timeZone,
     pattern,
@@ -35,9 +47,7 @@ export const timeFormat = (timeZone: string): TimeFormat => {
     day: (at) => pattern(at, 'EEE d MMM'),
     dayTime: (at) => pattern(at, 'EEE d MMM, HH:mm'),
     zone: (at) => {
-      const offset = pattern(at, 'O')
-        .replace(/^GMT(\+0$)?/, 'UTC')
-        .replace('-', '−');
+      const offset = formatOffset(offsetMs(at));
       const city = /^(?!Etc\/).*\/(.+)$/
         .exec(timeZone)?.[1]
         ?.replaceAll('_', ' ');

@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { Canvas, Line } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import type { Span } from '@/astro/time';
 import { Txt } from '@/components/Txt';
 import { formatNumber } from '@/helpers/figures';
+import { clockMarks } from '@/helpers/time-zone';
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -30,19 +30,6 @@ interface TimeChartProps {
 const HEIGHT = 128;
 const MARGIN = 8;
 const MARK_WIDTH = 44;
-
-const clockMarks = (
-  { startMs, endMs }: Span,
-  everyHours: number,
-  timeZone: string,
-): number[] => {
-  const marks: number[] = [];
-  for (let hour = 0; ; hour += everyHours) {
-    const atMs = new TZDate(startMs, timeZone).setHours(hour, 0, 0, 0);
-    if (atMs > endMs) return marks;
-    if (atMs >= startMs) marks.push(atMs);
-  }
-};
 
 export const TimeChart = ({
   label,
