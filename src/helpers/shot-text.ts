@@ -1,6 +1,7 @@
 // A planned shot in words, for its screens, reminders, calendar entry and shared text.
 import { SECOND_MS } from '@/astro/constants';
 import type { ShotChange } from '@/astro/disc/change';
+import { SAME_PLACE_KM } from '@/astro/disc/corridor';
 import type { DiscUp } from '@/astro/disc/frame';
 import { litFraction } from '@/astro/disc/moon';
 import type { Shot } from '@/astro/disc/shot';
@@ -53,10 +54,8 @@ export const formatAngle = (
 export const formatArcseconds = (arcsec: number): string =>
   `${formatNumber(arcsec, arcsec < 0.1 ? 2 : arcsec < 10 ? 1 : 0)}″`;
 
-export const formatShortDistance = (
-  km: number,
-  { distance }: LengthFormat,
-): string => distance(km, km < 10 ? 1 : 0);
+const formatShortDistance = (km: number, { distance }: LengthFormat): string =>
+  distance(km, km < 10 ? 1 : 0);
 
 export const formatCrossing = (seconds: number): string =>
   `${formatNumber(seconds, seconds < 10 ? 2 : 1)} s`;
@@ -126,7 +125,9 @@ export const describeSpot = (
   `Spot: ${formatCoordinates(spot, 5)}, elevation ${format.height(spot.elevationM)}.`,
   ...(nearest
     ? [
-        `Centre line: ${formatShortDistance(nearest.distanceKm, format)} away, at ${formatCoordinates(nearest, 5)}.`,
+        nearest.distanceKm < SAME_PLACE_KM
+          ? 'It is on the centre line.'
+          : `Centre line: ${formatShortDistance(nearest.distanceKm, format)} away, at ${formatCoordinates(nearest, 5)}.`,
         `The path is ${formatShortDistance(nearest.widthKm, format)} wide, and may shift by ± ${formatShortDistance(uncertainty.groundKm, format)}.`,
       ]
     : []),

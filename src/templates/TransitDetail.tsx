@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useDeferredValue, useEffect } from 'react';
+import { useCallback, useDeferredValue, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { dismissNews, saveTransit } from '@/actions/saved-transits';
@@ -46,16 +46,17 @@ const ShotPage = ({ id, open }: ShotPageProps) => {
   const format = useFormat();
   const isWide = useIsWide();
   const { shot, saved } = open;
-  // The disc and the map follow a drag at once; the cards of figures may lag a frame.
-  const settled = useDeferredValue(shot);
+  // The disc and the map follow a drag at once; the other cards may lag a frame.
+  const settled = useDeferredValue(open);
 
   const moveSpot = (spot: Observer): void =>
     useTrialSpotsStore.setState({ [id]: spot });
   useEffect(() => () => useTrialSpotsStore.setState({ [id]: undefined }), [id]);
-  const openCountdown = (): void => {
-    moveSpot(shot.spot);
+  const { spot } = settled.shot;
+  const openCountdown = useCallback(() => {
+    useTrialSpotsStore.setState({ [id]: spot });
     router.push(`/countdown/${id}`);
-  };
+  }, [id, spot]);
 
   const disc = (
     <>
@@ -76,10 +77,10 @@ const ShotPage = ({ id, open }: ShotPageProps) => {
   const place = (
     <>
       <SpotSection open={open} onSpotChange={moveSpot} />
-      <PlanCard open={open} onCountdown={openCountdown} />
+      <PlanCard open={settled} onCountdown={openCountdown} />
     </>
   );
-  const figures = <ShotFigures shot={settled} />;
+  const figures = <ShotFigures shot={settled.shot} />;
 
   return (
     <Screen

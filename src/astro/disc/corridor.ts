@@ -7,6 +7,9 @@ import type { NearestCentrePoint } from '../transit/types';
 import type { Observer } from '../types';
 import type { ShotQuery } from './shot';
 
+/** Closer than this, two places are one to a photographer. */
+export const SAME_PLACE_KM = 0.05;
+
 const REACH_KM = 150;
 const POINTS_EACH_WAY = 30;
 

@@ -7,6 +7,7 @@ import {
   Rect,
   rect,
   rrect,
+  Skia,
 } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useMemo } from 'react';
@@ -27,6 +28,7 @@ import { Loupe } from './Loupe';
 
 const TICK = { from: 12, to: 18, label: 30 };
 const LEAST_RING_RADIUS = 9;
+const ROOM_FOR_WORDS = 270;
 
 interface OutlinedProps {
   path: string;
@@ -68,12 +70,16 @@ export const PassageScene = ({
   const { radius, span, band, halfPath, pixelsPerS, ticksS, tickDecimals } =
     layout;
   const { modelAsset } = shot.satellite;
-  const outline = useMemo(() => silhouettePath(modelAsset), [modelAsset]);
+  // Given as a string, the outline would be parsed again for every frame.
+  const outline = useMemo(
+    () => Skia.Path.MakeFromSVGString(silhouettePath(modelAsset))!,
+    [modelAsset],
+  );
   const ring = Math.max(LEAST_RING_RADIUS, 0.65 * span + 3);
   const aside = chord.aside * radius;
   const onPath = [{ rotate: chord.headingRad }, { translateY: aside }];
   // Ticks go on the side of the middle, where there is room for their labels.
-  const side = aside > 0 ? -1 : 1;
+  const side = aside > LEAST_RING_RADIUS ? -1 : 1;
   const labelGap = TICK.label + 8 * Math.abs(Math.sin(chord.headingRad));
 
   const along = useDerivedValue(() =>
@@ -177,7 +183,7 @@ export const PassageScene = ({
       })}
       {bandEdges ? null : (
         <CanvasLabel
-          text={`Path ± ${formatAngle(shot.uncertainty.discArcmin)}, wider than this view`}
+          text={`Path ± ${formatAngle(shot.uncertainty.discArcmin)}${size < ROOM_FOR_WORDS ? '' : ', wider than this view'}`}
           x={0}
           y={size / 2 - 9}
           {...ink}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -27,7 +27,7 @@ interface PlanCardProps {
   onCountdown(): void;
 }
 
-export const PlanCard = ({
+const Plan = ({
   open: { shot, saved, savedSpot },
   onCountdown,
 }: PlanCardProps) => {
@@ -110,3 +110,5 @@ export const PlanCard = ({
     </Card>
   );
 };
+
+export const PlanCard = memo(Plan);

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/astro/constants';
-import { nearestLinePoint } from '@/astro/disc/corridor';
+import { nearestLinePoint, SAME_PLACE_KM } from '@/astro/disc/corridor';
 import { courseBetween } from '@/astro/geodesy';
 import type { Observer } from '@/astro/types';
 import { compassPoint } from '@/helpers/figures';
@@ -15,8 +15,6 @@ import type { OpenShot } from '@/hooks/useShot';
 import { useSettingsStore } from '@/stores/settings.store';
 
 import { Notice } from '../Notice';
-
-const AT_HOME_KM = 0.05;
 
 interface ShotNoticesProps {
   open: OpenShot;
@@ -34,7 +32,7 @@ export const ShotNotices = ({
   const warning = safetyWarning(shot);
   const nearest = shot.crosses ? null : nearestLinePoint(shot);
   const trip = courseBetween(home, shot.spot);
-  const isAway = trip.distanceKm > AT_HOME_KM;
+  const isAway = trip.distanceKm > SAME_PLACE_KM;
   const way = ({ distanceKm, bearingDeg }: typeof trip): string =>
     `${honestDistance(distanceKm, shot.uncertainty.groundKm, units)} ${compassPoint(bearingDeg, 8)}`;
   return (

@@ -8,7 +8,8 @@ import { CLOSE_APPROACH_ARCMIN } from '@/astro/transit/skip';
 const SNUG_REACH = 1.3;
 const ROOM_BESIDE_PATH = 1.3;
 const EDGE_MARGIN = 8;
-const LEAST_TICK_GAP = 46;
+/** The least gap between ticks, as a share of the canvas. */
+const TICK_GAP_SHARE = 0.135;
 const ROOM_FOR_ARROW = 22;
 
 export interface DiscLayout {
@@ -43,7 +44,7 @@ export const layOutDisc = (
     ? Math.sqrt((size / 2 - EDGE_MARGIN) ** 2 - (aside * radius) ** 2) || 0
     : 0;
   const pixelsPerS = radiiPerS * radius;
-  const stepS = roundStepAbove(LEAST_TICK_GAP / pixelsPerS);
+  const stepS = roundStepAbove((TICK_GAP_SHARE * size) / pixelsPerS);
   const count = Math.floor(
     Math.max(0, halfPath - ROOM_FOR_ARROW) / pixelsPerS / stepS,
   );
