@@ -56,23 +56,16 @@ export const freshCloudPicture = (
 export const cloudsByHand = ({ byHand }: Clouds, nowMs: number) =>
   byHand && nowMs < byHand.untilMs ? byHand.cover : null;
 
-/** From 0 to 1. Null where the picture says nothing. */
-export const cloudsInPicture = (
-  picture: CloudPicture | null,
-  place: LatLon,
-): number | null =>
-  picture && Math.abs(place.lat) <= PICTURED_LAT
-    ? whitenessAt(picture.jpegBase64, place)
-    : null;
-
 /** The user's own figure, else the picture's, from 0 to 1. Null is "clouds unknown", as it is with no source. */
-export const getCloudCover = (place: LatLon): number | null => {
-  const clouds = useCloudsStore.getState();
-  return (
-    cloudsByHand(clouds, now()) ??
-    cloudsInPicture(freshCloudPicture(clouds, now()), place)
-  );
-};
+export const getCloudCover = (
+  place: LatLon,
+  byHand = cloudsByHand(useCloudsStore.getState(), now()),
+  picture = freshCloudPicture(useCloudsStore.getState(), now()),
+): number | null =>
+  byHand ??
+  (picture && Math.abs(place.lat) <= PICTURED_LAT
+    ? whitenessAt(picture.jpegBase64, place)
+    : null);
 
 /** `null` takes the figure back. */
 export const setCloudsByHand = (cover: number | null, untilMs: number): void =>

@@ -34,11 +34,13 @@ export const MoonCard = ({ observer, night }: MoonCardProps) => {
             {up && lengthMs(up) === lengthMs(night) && ', up all night'}
           </Txt>
         </View>
-        <MoonFace
-          ms={up ? (up.startMs + up.endMs) / 2 : middleMs}
-          observer={observer}
-          size={56}
-        />
+        <View aria-hidden>
+          <MoonFace
+            ms={up ? (up.startMs + up.endMs) / 2 : middleMs}
+            observer={observer}
+            size={56}
+          />
+        </View>
       </View>
       {night.moonEvents.length > 0 && (
         <View className="gap-1">

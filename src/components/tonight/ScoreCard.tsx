@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import {
   cloudsByHand,
-  cloudsInPicture,
   freshCloudPicture,
+  getCloudCover,
 } from '@/actions/clouds';
 import { MINUTE_MS } from '@/astro/constants';
 import type { Night } from '@/astro/night-window';
@@ -34,18 +34,14 @@ export const ScoreCard = ({ observer, night }: ScoreCardProps) => {
   const url = useSourcesStore((sources) => addressOf('clouds', sources));
   const byHand = useCloudsStore((clouds) => cloudsByHand(clouds, nowMs));
   const picture = useCloudsStore((all) => freshCloudPicture(all, nowMs, url));
-  const pictured = useMemo(
-    () => cloudsInPicture(picture, observer),
-    [picture, observer],
-  );
-  const { score, darkness, moonlight, cloudCover } = scoreNight(
-    night,
-    byHand ?? pictured,
+  const { score, darkness, moonlight, cloudCover } = useMemo(
+    () => scoreNight(night, getCloudCover(observer, byHand, picture)),
+    [night, observer, byHand, picture],
   );
 
   const describeClouds = (): string => {
     if (byHand !== null) return 'with clouds as you set them';
-    return picture && pictured !== null
+    return picture && cloudCover !== null
       ? `by a rough cloud estimate from ${formatAgo(nowMs - picture.takenAtMs)}`
       : 'clouds unknown';
   };
@@ -75,7 +71,7 @@ export const ScoreCard = ({ observer, night }: ScoreCardProps) => {
       {isSettingClouds && (
         <CloudSheet
           byHand={byHand}
-          pictured={pictured}
+          pictured={getCloudCover(observer, null, picture)}
           untilMs={night.overMs}
           onClose={() => setIsSettingClouds(false)}
         />
