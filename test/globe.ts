@@ -82,6 +82,7 @@ export const blankSketch = (onDraw?: (drawn: Drawn) => void): Sketch => {
     dots: report('dots'),
     line: report('line'),
     dashes: report('dashes'),
+    fineLines: (_, draw) => draw(nothing),
     text: (text, start) => onDraw?.({ kind: 'text', text, points: [start] }),
     textWidth: (text) => LETTER_PT * text.length,
     record: (_, draw) => draw(),

@@ -16,9 +16,9 @@ import {
 import { readShapes, ringsOf } from './map-layers';
 import { readPlaces } from './map-places';
 
-const RUN_POINTS = 48;
+const RUN_POINTS = 32;
 /** A straight border must be cut up to lie on the sphere. */
-const MAX_STEP_DEG = 1.5;
+const MAX_STEP_DEG = 4;
 const MIN_CITY_WEIGHT = 120_000;
 const MIN_CITY_ROOM_RAD = 0.018;
 

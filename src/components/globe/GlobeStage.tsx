@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useGlobeSessionStore } from '@/stores/globe.store';
 
+import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { OrbitStatusBadge } from '../orbits/OrbitStatusBadge';
@@ -18,7 +19,6 @@ import { LayersPanel } from './LayersPanel';
 import { Legend } from './Legend';
 import { aimAtSatellite } from './scene/aims';
 import { SelectionPanel } from './SelectionPanel';
-import { TimeBadge } from './TimeBadge';
 import { TimePanel } from './TimePanel';
 import { useEngine } from './useEngine';
 import { useGlobeContent } from './useGlobeContent';
@@ -81,9 +81,15 @@ export const GlobeStage = () => {
       >
         <View
           pointerEvents="box-none"
-          className="flex-1 flex-row flex-wrap items-center gap-x-2 pt-0.5"
+          className="min-h-12 flex-1 flex-row items-center gap-2"
         >
-          <TimeBadge onPress={() => toggle('time')} />
+          <View>
+            <Badge
+              label={playback ? 'Not live' : 'Live'}
+              dot={playback ? 'warning' : 'accent'}
+              onPress={() => toggle('time')}
+            />
+          </View>
           <OrbitStatusBadge />
         </View>
         <IconButton

@@ -16,7 +16,6 @@ import { Txt } from '../Txt';
 import { useShownTime } from './useShownTime';
 
 const RATES = [1, 10, 100, 1000];
-const REACH_MIN = PLAYBACK_REACH_MS / MINUTE_MS;
 
 const describeOffset = (ms: number): string => {
   const rounded = Math.round(Math.abs(ms) / MINUTE_MS) * MINUTE_MS;
@@ -33,6 +32,7 @@ export const TimePanel = ({ onClose }: TimePanelProps) => {
   const [lastRate, setLastRate] = useState(1);
   const format = useFormat();
   const middleMs = playback?.middleMs ?? nowMs;
+  const startMs = middleMs - PLAYBACK_REACH_MS;
   const offset = describeOffset(shownMs - nowMs);
   const state = rate > 0 ? `Playing at ${rate}×` : 'Paused';
 
@@ -81,14 +81,14 @@ export const TimePanel = ({ onClose }: TimePanelProps) => {
           <Slider
             label="Time"
             valueText={`${format.dayTime(shownMs)}, ${offset}`}
-            value={Math.round((shownMs - middleMs) / MINUTE_MS)}
-            min={-REACH_MIN}
-            max={REACH_MIN}
+            value={Math.round((shownMs - startMs) / MINUTE_MS)}
+            min={0}
+            max={(2 * PLAYBACK_REACH_MS) / MINUTE_MS}
             step={1}
             onChange={(minutes) =>
               steerTime({
                 middleMs,
-                shownMs: middleMs + minutes * MINUTE_MS,
+                shownMs: startMs + minutes * MINUTE_MS,
                 rate: 0,
               })
             }

@@ -12,7 +12,7 @@ import type { GlobeStyle } from '@/stores/settings.store';
 import { loadEarthMaps, mapShaderOf, mapSizeFor } from './paint/earth-maps';
 import type { MapSize } from './paint/map-files';
 import type { Materials } from './paint/skia-sketch';
-import { createSkiaSketch } from './paint/skia-sketch';
+import { createSkiaSketch, spacedEvenly } from './paint/skia-sketch';
 import type { Content } from './scene/content';
 import { createDirector } from './scene/director';
 import type { Outlines } from './scene/outlines';
@@ -127,7 +127,7 @@ export const createEngine = ({
       inputs = next;
       if (next) {
         takeClouds(next.cloudPicture);
-        materials.font = next.font;
+        materials.font = next.font && spacedEvenly(next.font);
         materials.isRed = next.isRed;
         materials.haloColor = next.content.palette.well;
         director.invalidate();

@@ -32,14 +32,18 @@ export const useStylePreviews = (width: number | undefined) => {
   useEffect(() => {
     if (!width || !viewRef.current) return undefined;
     const skia = createSkiaSketch({ maps, isRed, font: null, haloColor: '' });
-    const picture = skia.picture({ width, height: PREVIEW_PT }, () =>
+    const strip = {
+      width,
+      height: PREVIEW_PT,
+      centreX: 0,
+      centreY: PREVIEW_PT / 2,
+      pixelRatio: PixelRatio.get(),
+    };
+    const picture = skia.picture(strip, () =>
       GLOBE_STYLES.forEach((style, at) => {
         const viewport = {
-          width,
-          height: PREVIEW_PT,
+          ...strip,
           centreX: (width * (at + 0.5)) / GLOBE_STYLES.length,
-          centreY: PREVIEW_PT / 2,
-          pixelRatio: PixelRatio.get(),
         };
         const clouds = { opacity: Number(style === 'realistic'), turns: 0 };
         skia.sketch.earth(

@@ -17,15 +17,15 @@ float4 air(float height, float3 up, float3 ray, float pixel) {
 
 float3 ground(Spot s) {
   float land = landShare(s);
-  float3 night = mix(float3(0.008, 0.01, 0.028), float3(0.045, 0.047, 0.085), land);
-  float3 day = mix(float3(0.03, 0.052, 0.125), float3(0.088, 0.115, 0.205), land);
+  float3 night = mix(float3(0.008, 0.01, 0.028), float3(0.05, 0.053, 0.09), land);
+  float3 day = mix(float3(0.026, 0.048, 0.115), float3(0.085, 0.11, 0.19), land);
   float3 color = mix(night, day, daylight(s, 0.025));
 
   float cloud = cloudAt(cloudPlace(s)) * cloudOpacity;
   color += cloud * float3(0.06, 0.068, 0.095);
 
-  float city = lightsAt(s, s.uv) * smoothstep(0, 0.4, s.facing) * (1 - 0.3 * cloud);
-  color += (1 - color) * (1 - exp(-city * float3(3.6, 2.05, 0.6) - city * city * city * float3(0, 1, 1.5)));
+  float city = cityLight(s, land) * (1 - 0.3 * cloud);
+  color += (1 - color) * (1 - exp(-city * float3(3, 1.55, 0.35) - city * city * city * float3(0, 1.2, 1.3)));
   return mix(color, rim(s.sunUp), pow(1 - s.facing, 4.0));
 }`,
 };

@@ -6,7 +6,7 @@ export const REALISTIC: Look = {
   reach: 1.09,
   sksl: `
 float3 expose(float3 light) {
-  return sqrt(1 - exp(-1.7 * light));
+  return sqrt(1 - exp(-1.9 * light));
 }
 
 // The light of a deep column of air: blue by day, amber at sunset, and faint airglow at night.
@@ -17,7 +17,7 @@ float3 skyLight(float sunUp, float3 ray) {
   float day = smoothstep(-0.3, 0.35, sunUp);
   float dusk = exp(-70 * (sunUp + 0.03) * (sunUp + 0.03));
   return float3(0.16, 0.42, 1.15) * day * day * (1 + toward)
-    + float3(0.9, 0.27, 0.05) * dusk * (0.08 + 1.6 * toward * toward)
+    + float3(0.9, 0.33, 0.04) * dusk * (0.06 + 1.6 * toward * toward)
     + float3(0.006, 0.014, 0.036);
 }
 
@@ -40,11 +40,11 @@ float3 ground(Spot s) {
   float3 photo = dayMap.eval(s.uv).rgb;
   photo *= photo;
   float land = landShare(s);
-  float3 sea = float3(0.003, 0.016, 0.062) + min(photo.b, 0.25) * float3(0.012, 0.17, 0.26);
-  float3 albedo = mix(sea, photo * 1.05 + float3(0.006, 0.009, 0.002), land);
+  float3 sea = float3(0.001, 0.011, 0.052) + min(photo.b, 0.25) * float3(0.004, 0.13, 0.2);
+  float3 albedo = mix(sea, photo * float3(0.92, 0.9, 0.8 + 0.25 * photo.b) + float3(0.002, 0.006, 0), land);
 
   float dusk = smoothstep(-0.24, 0.14, s.sunUp);
-  float3 ambient = float3(0.03, 0.045, 0.085) * dusk * dusk + float3(0.008, 0.013, 0.028);
+  float3 ambient = float3(0.03, 0.045, 0.085) * dusk * dusk + float3(0.011, 0.02, 0.052);
   // Moonless ground would be black; lifting it keeps the continents readable.
   float3 light = mix(sea * 1.2, 0.5 * albedo + 0.08, land) * ambient;
 
@@ -60,22 +60,23 @@ float3 ground(Spot s) {
 
     float offMirror = 1 - dot(normalize(sun - s.ray), s.up);
     float grazing = 1 - s.facing;
-    float glint = (0.2 * exp(-170 * offMirror) + 0.045 * exp(-28 * offMirror))
+    float glint = (0.2 * exp(-520 * offMirror) + 0.05 * exp(-90 * offMirror))
       * (1 + 9 * grazing * grazing * grazing);
-    lit += (1 - land) * glint * sqrt(sunlight(s.sunUp, s.sunUp)) * float3(1, 0.95, 0.85);
+    lit += (1 - land) * glint * sqrt(sunlight(s.sunUp, s.sunUp)) * float3(1, 0.96, 0.85);
+    lit += (1 - land) * float3(0, 0.01, 0.022) * exp(-14 * offMirror) * max(s.sunUp, 0);
     light += lit * (1 - 0.7 * shading);
     // Cloud tops keep the Sun a little longer, and are brighter on the side that faces it.
-    onCloud += sunlight(s.sunUp + 0.02, s.sunUp + 0.02) * (1 + 0.45 * (cloud - shading));
+    onCloud += sunlight(s.sunUp + 0.02, s.sunUp + 0.02) * (1.3 + 0.6 * (cloud - shading));
   }
-  light = mix(light, onCloud, cloud * (0.35 + 0.6 * cloud));
+  light = mix(light, onCloud, cloud * (0.14 + 0.82 * cloud));
 
   if (s.sunUp < 0.03) {
-    float city = lightsAt(s, s.uv);
-    float3 glow = mix(float3(1, 0.46, 0.12), float3(1.2, 0.92, 0.55), city) * city * (0.12 + 1.3 * city);
-    light += glow * smoothstep(0.03, -0.13, s.sunUp) * (1 - 0.7 * cloud) * smoothstep(0, 0.45, s.facing);
+    float city = cityLight(s, land);
+    float3 glow = mix(float3(1, 0.42, 0.09), float3(1.25, 0.9, 0.5), city) * city * (0.04 + 1.25 * city);
+    light += glow * smoothstep(0.03, -0.13, s.sunUp) * (1 - 0.7 * cloud);
   }
 
-  float haze = 0.018 + 0.8 * pow(1 - s.facing, 3.6);
+  float haze = 0.007 + 0.8 * pow(1 - s.facing, 4.2);
   return expose(light * (1 - 0.7 * haze) + skyLight(s.sunUp, s.ray) * haze * float3(0.84, 0.92, 1));
 }`,
 };

@@ -6,6 +6,7 @@ import type {
   SkFont,
   SkPaint,
   SkPicture,
+  SkRect,
   SkRuntimeEffect,
   SkShader,
 } from '@shopify/react-native-skia';
@@ -28,6 +29,9 @@ import { LOOKS, MOON_SKSL, SUN_SKSL } from './looks';
 import { skslOf } from './sphere-sksl';
 
 const SUN_GLARE_RADII = 26;
+// prettier-ignore
+const THICK = [[-0.45, -0.25], [0.45, -0.25], [0, 0.5]] as const;
+const THIN = [[0, 0]] as const;
 /** In red mode the Earth is dimmed, so that red dots stand out from red ground. */
 const DIMMED_TO_RED = BRIGHTNESS_TO_RED.map((weight, at) =>
   at < 3 ? 0.45 * weight : weight,
@@ -79,6 +83,13 @@ const earthUniforms = (
   ];
 };
 
+/** By default each letter's width is rounded to a whole point, and a moving label would jitter. */
+export const spacedEvenly = (font: SkFont): SkFont => {
+  font.setSubpixel(true);
+  font.setLinearMetrics(true);
+  return font;
+};
+
 const strokePaint = (cap: StrokeCap): SkPaint => {
   const paint = Skia.Paint();
   paint.setStyle(PaintStyle.Stroke);
@@ -104,7 +115,8 @@ export const createSkiaSketch = (materials: Materials) => {
   const shaded = Skia.Paint();
   const toRed = Skia.ColorFilter.MakeMatrix(DIMMED_TO_RED);
   const slots: SkPicture[] = [];
-  let bounds = { x: 0, y: 0, width: 0, height: 0 };
+  let viewport: Viewport;
+  let bounds: SkRect;
   let canvas: SkCanvas;
 
   const disc = (
@@ -171,12 +183,29 @@ export const createSkiaSketch = (materials: Materials) => {
       if (points.length > 1)
         canvas.drawPoints(PointMode.Lines, points, dipped(butt, pen));
     },
+    // Skia draws a path one pixel wide directly, and a wider one through a mask made on the
+    // processor. So width comes from drawing it again, a pixel to either side.
+    fineLines: (pen, draw) => {
+      const builder = Skia.PathBuilder.Make();
+      draw((points) => builder.addPoly(points, false));
+      const path = builder.detach();
+      const pixelPt = 1 / viewport.pixelRatio;
+      const paint = dipped(butt, { ...pen, widthPt: 0 });
+      for (const [x, y] of pen.widthPt > 1.4 * pixelPt ? THICK : THIN) {
+        canvas.save();
+        canvas.translate(x * pixelPt, y * pixelPt);
+        canvas.drawPath(path, paint);
+        canvas.restore();
+      }
+      path.dispose();
+      builder.dispose();
+    },
     ring: ({ x, y }, radiusPt, pen) =>
       canvas.drawCircle(x, y, radiusPt, dipped(round, pen)),
     text: (text, { x, y }, color, opacity) => {
       const { font, haloColor } = materials;
       if (!font) return;
-      const halo = { color: haloColor, opacity: 0.7 * opacity, widthPt: 2.6 };
+      const halo = { color: haloColor, opacity: 0.75 * opacity, widthPt: 3 };
       canvas.drawText(text, x, y, dipped(round, halo), font);
       canvas.drawText(
         text,
@@ -202,11 +231,9 @@ export const createSkiaSketch = (materials: Materials) => {
   return {
     sketch,
     /** What `draw` sketches, as a picture for the caller to dispose of. */
-    picture: (
-      { width, height }: Pick<Viewport, 'width' | 'height'>,
-      draw: () => void,
-    ): SkPicture => {
-      bounds = { x: 0, y: 0, width, height };
+    picture: (shownIn: Viewport, draw: () => void): SkPicture => {
+      viewport = shownIn;
+      bounds = { x: 0, y: 0, width: viewport.width, height: viewport.height };
       canvas = frameRecorder.beginRecording(bounds);
       draw();
       return frameRecorder.finishRecordingAsPicture();

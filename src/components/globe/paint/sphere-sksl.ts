@@ -62,7 +62,7 @@ float grain(float2 at) {
 /** A magnified map is read through a cubic spline, which hides its square texels. */
 const smoothReader = (map: MapName): string => `
 float ${map}At(Spot s, float2 uv) {
-  if (s.texels > 0.45) return ${map}Map.eval(uv).r;
+  if (s.texels > 0.3) return ${map}Map.eval(uv).r;
   float2 size = float2(mapWidth, mapWidth / 2);
   float2 at = uv * size - 0.5;
   float2 f = fract(at);
@@ -79,7 +79,13 @@ float ${map}At(Spot s, float2 uv) {
 }`;
 
 const READERS: Partial<Record<MapName, string>> = {
-  lights: smoothReader('lights'),
+  lights: `${smoothReader('lights')}
+// Close up, light stops at the coast, and a steeper curve keeps towns from running together.
+float cityLight(Spot s, float land) {
+  float close = smoothstep(0.8, 0.15, s.texels);
+  float light = pow(lightsAt(s, s.uv), 1 + 0.45 * close);
+  return light * (1 - 0.75 * close * (1 - land)) * smoothstep(0, 0.4, s.facing);
+}`,
   land: `${smoothReader('land')}
 // The map holds the share of land in each texel, so its half-way contour is a coast at any zoom.
 float landShare(Spot s) {

@@ -13,7 +13,7 @@ import type { Camera, View, Viewport } from './view';
 import { viewOf } from './view';
 
 const FADE_MS = 450;
-const LONGEST_STEP_MS = 250;
+const FIRST_STEP_MS = 16;
 /** Left alone, the globe is redrawn when low satellites have moved this far, within these limits. */
 const FRAME_STEP_PT = 0.15;
 const LIVE_FRAME_MS = { shortest: 50, longest: 500 };
@@ -66,7 +66,7 @@ export const createDirector = (
     const { content, look, playback, outlines } = direction;
     const elapsedMs = clamp(nowMs - (last?.nowMs ?? nowMs), 0, SECOND_MS);
     // Motion that starts after a rest starts from its beginning.
-    const stepMs = Math.min(elapsedMs, wasBusy ? LONGEST_STEP_MS : 16);
+    const stepMs = wasBusy ? elapsedMs : Math.min(elapsedMs, FIRST_STEP_MS);
     const fadeStep = isCalm ? 1 : stepMs / FADE_MS;
     const rate = rateAt(playback, nowMs);
     const ms = shownAt(playback, nowMs);

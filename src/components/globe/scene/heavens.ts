@@ -39,8 +39,8 @@ const arrange = (stars: Star[]) => {
     const grade = Math.max(0, Math.round(magnitude));
     const pen = {
       color: magnitude < TINTED_MAGNITUDE ? color : stars[0]!.color,
-      opacity: 1 - 0.11 * grade,
-      widthPt: 2.6 * 0.83 ** grade,
+      opacity: 1 - 0.085 * grade,
+      widthPt: 2.5 * 0.855 ** grade,
     };
     const kind = `${grade} ${pen.color}`;
     if (!brushes.has(kind)) brushes.set(kind, { pen, points: [] });

@@ -1,6 +1,5 @@
 import cities from '@assets/globe/cities.json';
 
-import { clamp } from '@/astro/scalar';
 import type { Train } from '@/astro/trains';
 import type { Vector3 } from '@/astro/vector';
 import { dot } from '@/astro/vector';
@@ -17,7 +16,7 @@ import { axesOf, groundOf, isOnCanvas, project } from './view';
 /** Ordinary dots are named once no more than this many are in view. */
 const MAX_DOTS_TO_NAME = 70;
 /** The room that a city needs on the screen before it is named. */
-const CITY_ROOM_PT = 72;
+const CITY_ROOM_PT = 62;
 /** Cities too near the limb are left out. */
 const MIN_CITY_FACING = 0.62;
 
@@ -66,7 +65,7 @@ export const nameDots = (
   for (const each of dots) labeller.reserve(each, 3);
   for (const each of dots) {
     const { satellite } = each;
-    const style = { color: ink, opacity: 0.75, gapPt: 4, satellite };
+    const style = { color: ink, gapPt: 4, satellite };
     labeller.beside(satellite.name, each, style);
   }
 };
@@ -74,7 +73,7 @@ export const nameDots = (
 const cityGrounds: Vector3[] = [];
 const at: Point = { x: 0, y: 0 };
 
-/** Cities are listed by the room that they have, so each fades in as the camera closes. */
+/** Cities are listed by the room that they have, so more appear as the camera closes. */
 export const nameCities = (
   sketch: Sketch,
   labeller: Labeller,
@@ -90,7 +89,7 @@ export const nameCities = (
     const ground = (cityGrounds[index] ??= groundOf(city));
     if (dot(ground, toCamera) < MIN_CITY_FACING) continue;
     if (!project(ecef, ground, at) || !isOnCanvas(ecef, at)) continue;
-    const opacity = strength * clamp((room - 1) * 12, 0, 1);
+    const opacity = strength * Math.min(1, 0.75 + (room - 1));
     const style = { color: muted, gapPt: 3, opacity };
     if (labeller.reserve(at, 2) && labeller.beside(city.name, at, style))
       sketch.ring(at, 1.8, { color: muted, opacity, widthPt: 1 });

@@ -64,7 +64,7 @@ const drawSelected = (
   trace(
     sketch,
     view.teme,
-    track(now, -0.3),
+    track(now, -0.25),
     dimmedInShadow({ ...orbit, isDashed: true }),
   );
 };

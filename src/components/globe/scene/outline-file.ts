@@ -3,7 +3,7 @@
 import type { LatLon } from '@/astro/types';
 
 /** How far the runs of each detail may stray from the source. */
-export const OUTLINE_TOLERANCES_DEG = [0.22, 0.09, 0.035, 0.013];
+export const OUTLINE_TOLERANCES_DEG = [0.3, 0.12, 0.045, 0.015];
 export const OUTLINE_KINDS = ['border', 'coast'] as const;
 
 const STEPS_PER_DEG = 182;

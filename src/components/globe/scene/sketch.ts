@@ -30,6 +30,8 @@ export interface Sketch {
   line(points: Point[], pen: Pen): void;
   /** Joins the first point to the second, the third to the fourth, and so on. */
   dashes(points: Point[], pen: Pen): void;
+  /** Thousands of thin lines in one pen, far cheaper than `line` for each. */
+  fineLines(pen: Pen, draw: (line: (points: Point[]) => void) => void): void;
   ring(centre: Point, radiusPt: number, pen: Pen): void;
   /** `start` is the left end of the baseline. */
   text(text: string, start: Point, color: string, opacity: number): void;

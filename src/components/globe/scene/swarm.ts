@@ -22,6 +22,9 @@ const LONGEST_HOLD_MS = 2048;
 const JOINING_PER_FRAME = 800;
 /** Up to this many dots each get a dark edge, which sets them off from clouds and cities. */
 const MAX_EDGED = 2500;
+/** From far away low orbits would merge into a solid ball, so they fade to cover at most this. */
+const MAX_COVER = 0.3;
+const LOW_APOGEE = 2;
 
 export interface Dot extends Point {
   satellite: Satellite;
@@ -93,8 +96,8 @@ export const dotPen = (
 
 export const edgePen = (palette: Palette, { widthPt }: Pen): Pen => ({
   color: palette.well,
-  opacity: 0.5,
-  widthPt: widthPt + 1.6,
+  opacity: 0.55,
+  widthPt: widthPt + 1.4,
 });
 
 export const createSwarm = (satellites: Satellite[]) => {
@@ -111,19 +114,26 @@ export const createSwarm = (satellites: Satellite[]) => {
       beat: NaN,
     }),
   );
-  const baseWidthPt = clamp(26 / satellites.length ** 0.315, 1.2, 4);
+  const baseWidthPt = clamp(19 / satellites.length ** 0.29, 1.1, 3.6);
   let joined = 0;
 
   const drawFlight = (
     sketch: Sketch,
-    { sunlit, shadowed }: Flight,
-    { zoom }: View,
+    { flock, sunlit, shadowed }: Flight,
+    { zoom, teme }: View,
     palette: Palette,
   ): void => {
-    const widthPt = clamp(baseWidthPt * zoom ** 0.4, 0.9, 5);
-    const sunlitPen = dotPen(palette, true, widthPt);
-    const shadowPen = dotPen(palette, false, widthPt);
-    if (satellites.length <= MAX_EDGED * Math.max(1, zoom)) {
+    const widthPt = clamp(
+      baseWidthPt * zoom ** (zoom < 1 ? 0.3 : 0.55),
+      0.9,
+      5.5,
+    );
+    const cover = (satellites.length * widthPt ** 2) / (8 * teme.radiusPt ** 2);
+    const opacity =
+      flock.apogee < LOW_APOGEE ? clamp(MAX_COVER / cover, 0.1, 1) : 1;
+    const sunlitPen = { ...dotPen(palette, true, widthPt), opacity };
+    const shadowPen = { ...dotPen(palette, false, widthPt), opacity };
+    if (zoom > 0.4 && satellites.length <= MAX_EDGED * Math.max(1, zoom)) {
       sketch.dots(shadowed, edgePen(palette, shadowPen));
       sketch.dots(sunlit, edgePen(palette, sunlitPen));
     }

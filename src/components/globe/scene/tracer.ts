@@ -12,6 +12,8 @@ export interface Stroke extends Pen {
   isDashed?: boolean;
 }
 
+type Liner = Pick<Sketch, 'line' | 'dashes'>;
+
 const pool: Point[] = [];
 const run: Point[] = [];
 const probe: Point = { x: 0, y: 0 };
@@ -39,7 +41,7 @@ const extendToEdge = (lens: Lens, seen: Vector3, hidden: Vector3): void => {
   extend();
 };
 
-const flush = (sketch: Sketch, stroke: Stroke | undefined): void => {
+const flush = (sketch: Liner, stroke: Stroke | undefined): void => {
   if (stroke?.isDashed) sketch.dashes(run, stroke);
   else if (stroke) sketch.line(run, stroke);
   run.length = 0;
@@ -47,7 +49,7 @@ const flush = (sketch: Sketch, stroke: Stroke | undefined): void => {
 
 /** Draws a line through space, except behind the Earth. `strokeTo` styles the step to each point. */
 export const trace = <Node extends Vector3>(
-  sketch: Sketch,
+  sketch: Liner,
   lens: Lens,
   nodes: readonly Node[],
   strokeTo: (node: Node) => Stroke,
