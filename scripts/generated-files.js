@@ -20,7 +20,9 @@ const bundleKernel = () =>
     minify: true,
     format: 'iife',
     globalName: 'jobKernel',
-    target: 'es2019',
+    // Hermes parses this text itself, and has stumbled on async arrows and on template literals.
+    target: 'es2016',
+    supported: { 'template-literal': false },
     external: ['#wasm-*'],
     write: false,
   }).outputFiles[0].text;

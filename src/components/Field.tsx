@@ -29,6 +29,7 @@ export const Field = ({
           {label}
         </Txt>
       )}
+      {/* No line height: iOS would push a single line off centre. */}
       <TextInput
         aria-label={label}
         autoCapitalize="none"
@@ -37,7 +38,7 @@ export const Field = ({
         placeholderTextColor={palette.muted}
         selectionColor={palette.accent}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-lg border bg-well px-3 py-2.5 text-base text-ink ${input.multiline ? 'h-32' : 'min-h-12'} ${error ? 'border-danger' : 'border-line'}`}
+        className={`rounded-lg border bg-well px-3 py-2.5 text-[16px] text-ink ${input.multiline ? 'h-32' : 'min-h-12'} ${error ? 'border-danger' : 'border-line'}`}
         {...input}
       />
       {error ? (

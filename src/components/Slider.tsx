@@ -1,4 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
+import { Platform } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 
@@ -23,13 +24,20 @@ export const Slider = ({
   onChange,
 }: SliderProps) => {
   const palette = usePalette();
+  // On a phone only View and its kin translate aria props, and their numbers must be whole.
+  const spoken =
+    Platform.OS === 'web'
+      ? {
+          'aria-label': label,
+          'aria-valuemin': min,
+          'aria-valuemax': max,
+          'aria-valuenow': value,
+          'aria-valuetext': valueText,
+        }
+      : { accessibilityLabel: label, accessibilityValue: { text: valueText } };
   return (
     <NativeSlider
-      aria-label={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
-      aria-valuetext={valueText}
+      {...spoken}
       style={{ height: 44 }}
       tapToSeek
       value={value}
