@@ -15,6 +15,7 @@ import { Notice } from '../Notice';
 import { OrbitStatusBadge } from '../orbits/OrbitStatusBadge';
 import { StaleOrbitsNotice } from '../orbits/StaleOrbitsNotice';
 import { ProgressBar } from '../ProgressBar';
+import { SavedTransits } from '../transit-detail/SavedTransits';
 import { Txt } from '../Txt';
 import { NoTransits } from './NoTransits';
 import { ALL_LARGE, SearchControls } from './SearchControls';
@@ -53,6 +54,7 @@ export const TransitFinder = ({
 
   const header = (
     <View className="gap-2 pt-1">
+      <SavedTransits />
       <SearchControls
         targetName={isAll ? ALL_LARGE : (satellite?.name ?? 'Choose one')}
       />
