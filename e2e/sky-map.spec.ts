@@ -48,6 +48,8 @@ test('the spot drags, and the map zooms, pans and returns', async ({
   await dragMouse(page, { x, y }, { x: -130, y: 0 });
   await expect(panel).toContainText('100 km W of you');
 
+  // The buttons zoom about the spot.
+  await readsAt(0, /Your location/);
   await page.getByRole('button', { name: 'Zoom in' }).click();
   await readsAt(130, /50 km E of you/);
 

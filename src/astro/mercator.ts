@@ -1,5 +1,5 @@
 // Web Mercator on the unit square: x runs east from 180° W, y south from the top edge.
-// The map's frames are drawn on the UI thread, so these are worklets and stand alone.
+// The map's frames are drawn on the UI thread, so these are worklets.
 import { DEG_PER_RAD, EARTH_RADIUS_KM, RAD_PER_DEG, TWO_PI } from './constants';
 import type { LatLon } from './types';
 

@@ -101,7 +101,10 @@ export const MapView = ({
           <Badge label="The map ends at latitude 85°" dot="warning" />
         )}
       </View>
-      <MapControls onZoom={camera.stepZoom} onRecentre={recentre} />
+      <MapControls
+        onZoom={(steps) => camera.stepZoom(steps, spot)}
+        onRecentre={recentre}
+      />
     </>
   );
 };

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { toIso } from '@/astro/time';
@@ -55,6 +55,9 @@ export const TransitPathMap = ({
     [event, spot],
   );
 
+  // The band varies a little with the spot, which must not move the map under a finger.
+  const [framedKm] = useState(uncertaintyKm);
+
   const { elevationM } = spot;
   const pathShapes = useMemo(() => {
     if (!fromHome) return [];
@@ -82,7 +85,7 @@ export const TransitPathMap = ({
       <OfflineMap
         label={`Map of the transit's path. From your spot to the centre line: ${course}`}
         height={MAP_HEIGHT}
-        focus={transitFocus(observer, fromHome, uncertaintyKm)}
+        focus={transitFocus(observer, fromHome, framedKm)}
         markers={markers}
         shapes={shapes}
         spot={spot}

@@ -8,11 +8,19 @@ import {
 } from 'react-native-reanimated';
 
 import type { MapPoint } from '@/astro/mercator';
-import { nearestRepeat, worldPt } from '@/astro/mercator';
+import { nearestRepeat, toMapPoint, worldPt } from '@/astro/mercator';
+import type { LatLon } from '@/astro/types';
 
 import type { MapFocus } from './types';
-import type { MapFrame, Viewport } from './viewport';
-import { cameraFor, limitZoom, viewportOf, zoomAbout } from './viewport';
+import type { Camera, MapFrame, Viewport } from './viewport';
+import {
+  cameraFor,
+  isUncovered,
+  middleOf,
+  toScreenNearest,
+  viewportOf,
+  zoomAbout,
+} from './viewport';
 
 const GLIDE = { duration: 250 };
 
@@ -22,7 +30,8 @@ export interface MapCamera {
   panBy(x: number, y: number): void;
   fling(xPerS: number, yPerS: number): void;
   zoomAt(screen: MapPoint, steps: number): void;
-  stepZoom(steps: number): void;
+  /** Keeps `held` where it is on the screen, if it shows. */
+  stepZoom(steps: number, held?: LatLon): void;
   glideTo(focus: MapFocus): void;
 }
 
@@ -45,9 +54,11 @@ export const useMapCamera = (frame: MapFrame, start: MapFocus): MapCamera => {
   );
 
   return useMemo(() => {
-    const glideZoom = (to: number): void => {
-      aimedZoom.set(to);
-      zoom.set(withTiming(to, GLIDE));
+    const glide = (to: Camera): void => {
+      x.set(withTiming(nearestRepeat(to.x, x.get()), GLIDE));
+      y.set(withTiming(to.y, GLIDE));
+      zoom.set(withTiming(to.zoom, GLIDE));
+      aimedZoom.set(to.zoom);
     };
     return {
       view,
@@ -74,13 +85,13 @@ export const useMapCamera = (frame: MapFrame, start: MapFocus): MapCamera => {
         zoom.set(to.zoom);
         aimedZoom.set(to.zoom);
       },
-      stepZoom: (steps) => glideZoom(limitZoom(frame, aimedZoom.get() + steps)),
-      glideTo: (focus) => {
-        const to = cameraFor(frame, focus);
-        x.set(withTiming(nearestRepeat(to.x, x.get()), GLIDE));
-        y.set(withTiming(to.y, GLIDE));
-        glideZoom(to.zoom);
+      stepZoom: (steps, held) => {
+        const from = current();
+        const at = held && toScreenNearest(from, toMapPoint(held));
+        const pivot = at && isUncovered(frame, at) ? at : middleOf(frame);
+        glide(zoomAbout(from, pivot, aimedZoom.get() + steps - from.zoom));
       },
+      glideTo: (focus) => glide(cameraFor(frame, focus)),
     };
   }, [frame, view, current, x, y, zoom, aimedZoom]);
 };

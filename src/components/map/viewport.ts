@@ -43,7 +43,12 @@ export const middleOf = ({ width, height, inset }: MapFrame): MapPoint => {
   return { x: (width + inset.left) / 2, y: (height - inset.bottom) / 2 };
 };
 
-export const limitZoom = (frame: MapFrame, zoom: number): number => {
+export const isUncovered = (
+  { width, height, inset }: MapFrame,
+  { x, y }: MapPoint,
+): boolean => x > inset.left && x < width && y > 0 && y < height - inset.bottom;
+
+const limitZoom = (frame: MapFrame, zoom: number): number => {
   'worklet';
   const filling = Math.log2(Math.max(frame.width, frame.height) / TILE_PT);
   return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, filling, zoom));
