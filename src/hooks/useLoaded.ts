@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export interface Loaded<Value> {
+interface Loaded<Value> {
   /** Undefined while it loads, and null after a failure. */
   value: Value | null | undefined;
   retry(): void;

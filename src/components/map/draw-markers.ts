@@ -6,7 +6,7 @@ import { drawLine, drawPolygon, ink } from './pen';
 import type { MapMarker } from './types';
 import { toScreenNearest } from './viewport';
 
-export interface PlacedMarker extends Omit<MapMarker, 'at'> {
+interface PlacedMarker extends Omit<MapMarker, 'at'> {
   point: MapPoint;
   labelWidthPt: number;
 }

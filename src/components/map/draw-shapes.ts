@@ -6,7 +6,7 @@ import { drawLine, drawPolygon, ink } from './pen';
 import type { MapShape } from './types';
 import { toScreen } from './viewport';
 
-export interface PlacedShape extends Omit<MapShape, 'points'> {
+interface PlacedShape extends Omit<MapShape, 'points'> {
   line: MapPoint[];
 }
 

@@ -13,7 +13,7 @@ import { tilesInView } from './viewport';
 /** Painting gives way to touches after this long. */
 const SLICE_MS = 8;
 
-export type TileState = 'loading' | 'ready' | 'missing';
+type TileState = 'loading' | 'ready' | 'missing';
 
 /** Paints the tiles that come into view. `pack` is undefined while it loads. */
 export const useMapTiles = (

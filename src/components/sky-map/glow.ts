@@ -30,7 +30,7 @@ export const BORTLE_COLORS = [
   [255, 200, 140, 220],
 ];
 
-export const NO_DATA_COLOR = [128, 128, 128, 70];
+const NO_DATA_COLOR = [128, 128, 128, 70];
 
 /** The last zoom at which the overview has all the detail that shows. */
 const OVERVIEW_ZOOM = 4;
