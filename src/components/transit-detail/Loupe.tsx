@@ -12,6 +12,7 @@ import type { DiscLayout } from './disc-layout';
 
 const SHARE_OF_CANVAS = 0.115;
 const MOST_POWER = 12;
+const LEAST_VISIBLE = 3;
 
 interface LoupeProps extends Ink {
   chord: Chord;
@@ -50,7 +51,7 @@ export const Loupe = ({
 
   const opacity = useDerivedValue(() => (Math.abs(along.value) < size ? 1 : 0));
 
-  return power < 2 ? null : (
+  return power < 2 || power * layout.span < LEAST_VISIBLE ? null : (
     <Group
       opacity={opacity}
       transform={[{ translateX: x }, { translateY: -corner }]}
