@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useCallback, useDeferredValue, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { dismissNews, saveTransit } from '@/actions/saved-transits';
@@ -19,6 +19,7 @@ import { SpotSection } from '@/components/transit-detail/SpotSection';
 import { shotTitle } from '@/helpers/shot-text';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSettled } from '@/hooks/useSettled';
 import type { OpenShot } from '@/hooks/useShot';
 import { useShot } from '@/hooks/useShot';
 import { useTrialSpotsStore } from '@/stores/saved-transits.store';
@@ -46,15 +47,15 @@ const ShotPage = ({ id, open }: ShotPageProps) => {
   const format = useFormat();
   const isWide = useIsWide();
   const { shot, saved } = open;
-  // The disc and the map follow a drag at once; the other cards may lag a frame.
-  const settled = useDeferredValue(open);
+  // The time, the disc and the map follow a drag at once; the other cards, as soon as it pauses.
+  const settled = useSettled(open);
 
   const moveSpot = (spot: Observer): void =>
     useTrialSpotsStore.setState({ [id]: spot });
   useEffect(() => () => useTrialSpotsStore.setState({ [id]: undefined }), [id]);
   const { spot } = settled.shot;
   const openCountdown = useCallback(() => {
-    useTrialSpotsStore.setState({ [id]: spot });
+    useTrialSpotsStore.setState((spots) => ({ [id]: spots[id] ?? spot }));
     router.push(`/countdown/${id}`);
   }, [id, spot]);
 
