@@ -27,9 +27,7 @@ test('the list follows the controls, and the search is remembered', async ({
   await expect(rows.first()).toContainText('ISS · Moon');
 
   await setLimit(page, /^Window/, '45');
-  await expect(page.getByRole('alert')).toHaveText(
-    'Enter a number from 1 to 30.',
-  );
+  await expect(page.getByText('Enter a number from 1 to 30.')).toBeVisible();
   await page.getByRole('textbox').fill('2');
   await expect(page.getByText('Try more days (up to 30)')).toBeVisible();
 

@@ -87,7 +87,7 @@ export const TransitFinder = ({
     if (events.length === 0)
       return done ? (
         <NoTransits satellite={satellite} search={search} obstacle={obstacle} />
-      ) : null;
+      ) : undefined;
     return (
       <View className="items-start pt-1">
         <Txt variant="caption">

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useMemo } from 'react';
+import { FlatList } from 'react-native';
 
 import { shortlist, timeOf } from '@/astro/transit/shortlist';
 import type { TransitEvent } from '@/astro/transit/types';
@@ -12,17 +12,16 @@ import { Txt } from '../Txt';
 import { TransitRow } from './TransitRow';
 
 const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
-const STAY_AT_TOP = { disabled: true };
 
 interface TransitListProps {
   events: TransitEvent[];
   observer: Observer;
   nowMs: number;
   header: ReactElement;
-  footer: ReactElement | null;
+  footer?: ReactElement;
 }
 
-/** The best fifty events, under a heading for each day. */
+/** The best fifty events, under a heading for each day. Recycled rows would reach a screen reader out of order. */
 export const TransitList = ({
   events,
   observer,
@@ -45,14 +44,15 @@ export const TransitList = ({
   }, [events, format, nowMs]);
 
   return (
-    <FlashList
+    <FlatList
       data={entries}
       keyExtractor={(entry) =>
         typeof entry === 'string'
           ? entry
           : `${entry.noradId} ${entry.body} ${entry.time}`
       }
-      getItemType={(entry) => typeof entry}
+      initialNumToRender={10}
+      windowSize={5}
       renderItem={({ item }) => {
         if (typeof item === 'string')
           return (
@@ -78,7 +78,6 @@ export const TransitList = ({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={LIST_PADDING}
-      maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
