@@ -25,7 +25,7 @@ export const countdownDigits = (leftMs: number): string => {
   return `${sign}${lead}:${twoDigits(seconds % 60)}`;
 };
 
-export interface Cue {
+interface Cue {
   text: string;
   isRecording: boolean;
 }

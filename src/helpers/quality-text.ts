@@ -36,7 +36,7 @@ const contrastReason = ({ litChordShare, sunlit, daylight }: Shot): string => {
   return sunlit ? 'Sunlit, so you can watch it come' : `In shadow; ${backdrop}`;
 };
 
-export interface Reason {
+interface Reason {
   title: string;
   text: string;
   grade: Grade;

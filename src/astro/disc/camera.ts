@@ -18,7 +18,7 @@ interface Subject {
   durationS: number;
 }
 
-export interface CameraFigures {
+interface CameraFigures {
   arcsecPerPixel: number;
   satellitePixels: number;
   discPixels: number;
