@@ -197,6 +197,19 @@ test('acceptance 2: offline, satellites move and the age of their orbits shows',
   await expect.poll(async () => (await sky()) === before).toBe(false);
 });
 
+test('without its maps the globe still shows satellites, and can try again', async ({
+  page,
+}) => {
+  await page.route('**/land-*.jpg', (route) => route.fulfill({ status: 404 }));
+  await openApp(page, '/', { settings: { globeStyle: 'minimal' } });
+  const notice = button(page, /maps did not load/);
+  await expect(notice).toBeVisible();
+  await poll(page, 'count').toBeGreaterThan(100);
+  await page.unrouteAll();
+  await notice.click();
+  await expect(notice).toBeHidden();
+});
+
 test('a link to an unknown object or time says so and stays live', async ({
   page,
 }) => {

@@ -80,6 +80,7 @@ export const blankSketch = (onDraw?: (drawn: Drawn) => void): Sketch => {
     ring: nothing,
     replay: nothing,
     dots: report('dots'),
+    specks: report('dots'),
     line: report('line'),
     dashes: report('dashes'),
     fineLines: (_, draw) => draw(nothing),

@@ -168,12 +168,13 @@ const followCubics = (flock: Flock, ms: number, tolerance: number): void => {
       writePosition(satellites[index]!, ms, positions, 3 * index);
       continue;
     }
-    for (let axis = 0, at = 6 * index; axis < 3; axis++, at++) {
-      positions[3 * index + axis] =
-        a * starts[at]! +
-        b * ends[at]! +
-        va * starts[at + 3]! +
-        vb * ends[at + 3]!;
+    const at = 6 * index;
+    const to = 3 * index;
+    // prettier-ignore
+    {
+      positions[to] = a * starts[at]! + b * ends[at]! + va * starts[at + 3]! + vb * ends[at + 3]!;
+      positions[to + 1] = a * starts[at + 1]! + b * ends[at + 1]! + va * starts[at + 4]! + vb * ends[at + 4]!;
+      positions[to + 2] = a * starts[at + 2]! + b * ends[at + 2]! + va * starts[at + 5]! + vb * ends[at + 5]!;
     }
   }
 };

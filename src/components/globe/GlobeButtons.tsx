@@ -12,10 +12,15 @@ export type PanelName = 'layers' | 'time';
 
 interface GlobeButtonsProps {
   engine: Engine;
+  isTimeOpen: boolean;
   onOpen(panel: PanelName): void;
 }
 
-export const GlobeButtons = ({ engine, onOpen }: GlobeButtonsProps) => {
+export const GlobeButtons = ({
+  engine,
+  isTimeOpen,
+  onOpen,
+}: GlobeButtonsProps) => {
   const showMyPlace = (): void => {
     const { location } = useLocationStore.getState();
     if (!location) return router.push('/location');
@@ -35,6 +40,7 @@ export const GlobeButtons = ({ engine, onOpen }: GlobeButtonsProps) => {
         floating
         icon="clock-outline"
         label="Time"
+        active={isTimeOpen}
         onPress={() => onOpen('time')}
       />
       <IconButton

@@ -34,8 +34,6 @@ export const GlobeStage = () => {
   const playback = useGlobeSessionStore((session) => session.playback);
   const isFollowing = useGlobeSessionStore((session) => session.isFollowing);
   const [opened, setOpened] = useState<PanelName>();
-  // Away from the present, the way back to it stays in sight.
-  const panel = opened ?? (playback ? 'time' : undefined);
 
   const layout = useGlobeLayout();
   const content = useGlobeContent(layout.covered);
@@ -115,10 +113,11 @@ export const GlobeStage = () => {
           <Notice
             tone="danger"
             title="The Earth’s maps did not load"
-            text={problem}
+            text={`${problem} Tap to try again.`}
+            onPress={engine?.reload}
           />
         )}
-        {panel === 'layers' ? (
+        {opened === 'layers' ? (
           <LayersPanel onClose={close} />
         ) : (
           <>
@@ -128,11 +127,20 @@ export const GlobeStage = () => {
                 className="flex-row items-end justify-between gap-2"
               >
                 <Legend engine={engine} />
-                <GlobeButtons engine={engine} onOpen={toggle} />
+                <GlobeButtons
+                  engine={engine}
+                  isTimeOpen={opened === 'time'}
+                  onOpen={toggle}
+                />
               </View>
             )}
-            {selected && <SelectionPanel satellite={selected} />}
-            {panel === 'time' && <TimePanel onClose={close} />}
+            {selected && !(opened === 'time' && layout.isCramped) && (
+              <SelectionPanel satellite={selected} />
+            )}
+            {/* Away from the present, the way back to it stays in sight. */}
+            {(opened === 'time' || playback) && (
+              <TimePanel isOpen={opened === 'time'} onClose={close} />
+            )}
           </>
         )}
       </View>

@@ -30,7 +30,9 @@ export const SelectionPanel = ({ satellite }: SelectionPanelProps) => {
         position.sunlit ? 'Sunlit' : 'In shadow',
         format.distance(position.altitudeKm),
         format.speed(position.speedKmS),
-      ].join(' · ')
+      ]
+        .map((figure) => figure.replaceAll(' ', '\u00a0'))
+        .join(' · ')
     : 'No position at this time: decayed, or its orbit is too old';
   return (
     <Card

@@ -15,7 +15,10 @@ import { Slider } from '../Slider';
 import { Txt } from '../Txt';
 import { useShownTime } from './useShownTime';
 
-const RATES = [1, 10, 100, 1000];
+const RATES = [1, 10, 100, 1000].map((value) => ({
+  value,
+  label: `${value}×`,
+}));
 
 const describeOffset = (ms: number): string => {
   const rounded = Math.round(Math.abs(ms) / MINUTE_MS) * MINUTE_MS;
@@ -24,10 +27,12 @@ const describeOffset = (ms: number): string => {
 };
 
 interface TimePanelProps {
+  /** Closed, it is one row: play, the moment, and the way back to Live. */
+  isOpen: boolean;
   onClose(): void;
 }
 
-export const TimePanel = ({ onClose }: TimePanelProps) => {
+export const TimePanel = ({ isOpen, onClose }: TimePanelProps) => {
   const { playback, shownMs, nowMs, rate } = useShownTime();
   const [lastRate, setLastRate] = useState(1);
   const format = useFormat();
@@ -36,6 +41,8 @@ export const TimePanel = ({ onClose }: TimePanelProps) => {
   const offset = describeOffset(shownMs - nowMs);
   const state = rate > 0 ? `Playing at ${rate}×` : 'Paused';
 
+  const pauseAt = (ms: number): void =>
+    steerTime({ middleMs, shownMs: ms, rate: 0 });
   const play = (next: number): void => {
     setLastRate(next);
     const isAtEnd = shownMs >= middleMs + PLAYBACK_REACH_MS;
@@ -43,14 +50,21 @@ export const TimePanel = ({ onClose }: TimePanelProps) => {
   };
 
   return (
-    <Card floating testID="time-panel" className="!gap-0 !py-2 !pr-2">
-      <View className="flex-row items-center gap-2">
+    <Card floating testID="time-panel" className="!gap-0 !p-2">
+      <View className="flex-row items-center gap-1">
+        <IconButton
+          icon={rate > 0 ? 'pause' : 'play'}
+          label={rate > 0 ? 'Pause' : 'Play'}
+          onPress={() => (rate > 0 ? steerTime({ rate: 0 }) : play(lastRate))}
+        />
         <View className="flex-1">
           <Txt variant="value" testID="shown-time">
             {format.day(shownMs)}, {format.seconds(shownMs)}
           </Txt>
           <Txt variant="caption" tone={playback ? 'warning' : 'accent'}>
-            {playback ? `${state} · ${offset}` : 'Live'}
+            {playback
+              ? `${state} · ${offset}`
+              : `Live · ${format.zone(shownMs)}`}
           </Txt>
         </View>
         {playback ? (
@@ -58,7 +72,7 @@ export const TimePanel = ({ onClose }: TimePanelProps) => {
             kind="primary"
             label="Live"
             name="Return to live"
-            className="!min-h-11"
+            className="!min-h-11 !px-3"
             onPress={goLive}
           />
         ) : (
@@ -69,55 +83,41 @@ export const TimePanel = ({ onClose }: TimePanelProps) => {
           />
         )}
       </View>
-      <View className="flex-row items-center">
-        <View className="-ml-3">
-          <IconButton
-            icon="chevron-left"
-            label="One minute back"
-            onPress={() => steerTime({ shownMs: shownMs - MINUTE_MS, rate: 0 })}
-          />
-        </View>
-        <View className="flex-1">
-          <Slider
-            label="Time"
-            valueText={`${format.dayTime(shownMs)}, ${offset}`}
-            value={Math.round((shownMs - startMs) / MINUTE_MS)}
-            min={0}
-            max={(2 * PLAYBACK_REACH_MS) / MINUTE_MS}
-            step={1}
-            onChange={(minutes) =>
-              steerTime({
-                middleMs,
-                shownMs: startMs + minutes * MINUTE_MS,
-                rate: 0,
-              })
-            }
-          />
-        </View>
-        <IconButton
-          icon="chevron-right"
-          label="One minute on"
-          onPress={() => steerTime({ shownMs: shownMs + MINUTE_MS, rate: 0 })}
-        />
-      </View>
-      <View className="flex-row items-center">
-        <View className="-ml-3">
-          <IconButton
-            icon={rate > 0 ? 'pause' : 'play'}
-            label={rate > 0 ? 'Pause' : 'Play'}
-            onPress={() => (rate > 0 ? steerTime({ rate: 0 }) : play(lastRate))}
-          />
-        </View>
-        <View className="flex-1">
-          <Choice
-            scrolls
-            label="Playback speed"
-            options={RATES.map((value) => ({ value, label: `${value}×` }))}
-            value={playback ? rate : 0}
-            onChange={play}
-          />
-        </View>
-      </View>
+      {isOpen && (
+        <>
+          <View className="flex-row items-center">
+            <IconButton
+              icon="chevron-left"
+              label="One minute back"
+              onPress={() => pauseAt(shownMs - MINUTE_MS)}
+            />
+            <View className="flex-1">
+              <Slider
+                label="Time"
+                valueText={`${format.dayTime(shownMs)}, ${offset}`}
+                value={Math.round((shownMs - startMs) / MINUTE_MS)}
+                min={0}
+                max={(2 * PLAYBACK_REACH_MS) / MINUTE_MS}
+                step={1}
+                onChange={(minutes) => pauseAt(startMs + minutes * MINUTE_MS)}
+              />
+            </View>
+            <IconButton
+              icon="chevron-right"
+              label="One minute on"
+              onPress={() => pauseAt(shownMs + MINUTE_MS)}
+            />
+          </View>
+          <View className="items-center">
+            <Choice
+              label="Playback speed"
+              options={RATES}
+              value={playback ? rate : 0}
+              onChange={play}
+            />
+          </View>
+        </>
+      )}
     </Card>
   );
 };

@@ -11,8 +11,9 @@ import type { GlobeStyle } from '@/stores/settings.store';
 
 import { loadEarthMaps, mapShaderOf, mapSizeFor } from './paint/earth-maps';
 import type { MapSize } from './paint/map-files';
+import { spacedEvenly } from './paint/pens';
 import type { Materials } from './paint/skia-sketch';
-import { createSkiaSketch, spacedEvenly } from './paint/skia-sketch';
+import { createSkiaSketch } from './paint/skia-sketch';
 import type { Content } from './scene/content';
 import { createDirector } from './scene/director';
 import type { Outlines } from './scene/outlines';
@@ -37,7 +38,7 @@ interface EngineOptions {
   camera: Camera;
   isCalm: boolean;
   show(picture: SkPicture): void;
-  /** Called when the maps first arrive, and with the error if a bundled file cannot be read. */
+  /** Called when a bundled file arrives, or with the error if it cannot be read. */
   onLoad(error?: unknown): void;
 }
 
@@ -64,17 +65,22 @@ export const createEngine = ({
     const size = mapSizeFor(director.view()!);
     if (size !== wantedSize) {
       wantedSize = size;
-      loadEarthMaps(size).then((maps) => {
-        if (size !== wantedSize && materials.maps) return;
-        materials.maps = maps;
-        onLoad();
-        wake();
-      }, onLoad);
+      loadEarthMaps(size).then(
+        (maps) => {
+          if (size !== wantedSize && materials.maps) return;
+          materials.maps = maps;
+          onLoad();
+          wake();
+        },
+        // Maps of another size will do, if there are any.
+        (error) => materials.maps || onLoad(error),
+      );
     }
     if (style === 'vector' && !outlines && !areOutlinesWanted) {
       areOutlinesWanted = true;
       readAsset(outlineFile).then((bytes) => {
         outlines = createOutlines(bytes);
+        onLoad();
         wake();
       }, onLoad);
     }
@@ -132,6 +138,12 @@ export const createEngine = ({
         materials.haloColor = next.content.palette.well;
         director.invalidate();
       }
+      wake();
+    },
+    /** Asks again for files that could not be read. */
+    reload: (): void => {
+      wantedSize = undefined;
+      areOutlinesWanted = false;
       wake();
     },
     /** Moves the camera. */

@@ -60,6 +60,7 @@ export const useEngine = (
         ? { content, style, viewport, playback, font, isRed, cloudPicture }
         : null,
     );
+    return () => engine?.update(null);
   }, [
     engine,
     isOnScreen,

@@ -4,6 +4,9 @@ import { PixelRatio } from 'react-native';
 import type { Box, Viewport } from './scene/view';
 import { useBox } from './useBox';
 
+/** Below this, two panels would leave no room for the Earth. */
+const CRAMPED_HEIGHT_PT = 620;
+
 /** Measures the canvas and the controls over it, and centres the Earth in the room that is left. */
 export const useGlobeLayout = () => {
   const [canvas, onCanvasLayout] = useBox();
@@ -35,6 +38,7 @@ export const useGlobeLayout = () => {
     viewport,
     covered,
     isDockBeside,
+    isCramped: !isDockBeside && (canvas?.height ?? 0) < CRAMPED_HEIGHT_PT,
     onCanvasLayout,
     onTopLayout,
     onDockLayout,

@@ -11,7 +11,7 @@ float3 rim(float sunUp) {
 }
 
 float4 air(float height, float3 up, float3 ray, float pixel) {
-  float3 color = rim(dot(up, sun)) * exp(-height / 0.016) * smoothstep(0.09, 0.04, height);
+  float3 color = rim(dot(up, sun)) * exp(-height / 0.016) * (1 - smoothstep(0.04, 0.09, height));
   return float4(color, color.b);
 }
 
@@ -49,7 +49,7 @@ const float3 INK = float3(0.25, 0.72, 0.8);
 
 float4 air(float height, float3 up, float3 ray, float pixel) {
   float strength = 0.75 * saturate(1.5 - height / pixel)
-    + 0.16 * exp(-height / 0.014) * smoothstep(0.06, 0.03, height);
+    + 0.16 * exp(-height / 0.014) * (1 - smoothstep(0.03, 0.06, height));
   return float4(INK, 1) * min(strength, 1);
 }
 
@@ -63,7 +63,7 @@ float3 ground(Spot s) {
   float fine = smoothstep(500, 1100, pixelAngle * focal / s.pixel);
   float lines = 0.26 * graticule(s, 15, 0.6 * ratio);
   if (fine > 0) lines = max(lines, 0.12 * fine * graticule(s, 5, 0.5 * ratio));
-  float3 sunward = normalize(sun - s.up * s.sunUp);
+  float3 sunward = sun - s.up * s.sunUp;
   lines = max(lines, 0.45 * hairline(s, s.sunUp, sunward, 0.7 * ratio));
   lines += 0.13 * smoothstep(0.2, 0.9, cloudAt(cloudPlace(s))) * cloudOpacity;
   return mix(color, INK, lines + 0.22 * pow(1 - s.facing, 4.0));
@@ -114,8 +114,8 @@ uniform float reach;
 
 half4 main(float2 at) {
   float gap = distance(at, centre) / radius;
-  float glare = (1.6 * exp(-gap / 1.7) + 0.3 * exp(-gap / 7)) * smoothstep(reach, 0.3 * reach, gap);
-  float3 color = saturate(glare * float3(1.25, 1.08, 0.85) + smoothstep(1.3, 1, gap));
+  float glare = (1.6 * exp(-gap / 1.7) + 0.3 * exp(-gap / 7)) * (1 - smoothstep(0.3 * reach, reach, gap));
+  float3 color = saturate(glare * float3(1.25, 1.08, 0.85) + (1 - smoothstep(1, 1.3, gap)));
   return half4(half3(color), half(color.r));
 }`;
 

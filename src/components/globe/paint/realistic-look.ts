@@ -23,7 +23,7 @@ float3 skyLight(float sunUp, float3 ray) {
 
 float4 air(float height, float3 up, float3 ray, float pixel) {
   float dense = exp(-height / max(0.0045, 0.5 * pixel));
-  float thin = exp(-height / 0.014) * smoothstep(0.09, 0.04, height);
+  float thin = exp(-height / 0.014) * (1 - smoothstep(0.04, 0.09, height));
   float3 light = skyLight(dot(up, sun), ray);
   float3 color = expose(light * (0.62 * dense + float3(0.07, 0.13, 0.2) * thin));
   return float4(color, max(color.b, max(color.r, color.g)));
@@ -73,7 +73,7 @@ float3 ground(Spot s) {
   if (s.sunUp < 0.03) {
     float city = cityLight(s, land);
     float3 glow = mix(float3(1, 0.42, 0.09), float3(1.25, 0.9, 0.5), city) * city * (0.04 + 1.25 * city);
-    light += glow * smoothstep(0.03, -0.13, s.sunUp) * (1 - 0.7 * cloud);
+    light += glow * (1 - smoothstep(-0.13, 0.03, s.sunUp)) * (1 - 0.7 * cloud);
   }
 
   float haze = 0.007 + 0.8 * pow(1 - s.facing, 4.2);

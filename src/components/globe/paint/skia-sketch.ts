@@ -2,33 +2,24 @@
 // whatever is made here is also disposed of here.
 import type {
   SkCanvas,
-  SkColor,
   SkFont,
-  SkPaint,
   SkPicture,
   SkRect,
-  SkRuntimeEffect,
   SkShader,
 } from '@shopify/react-native-skia';
-import {
-  PaintStyle,
-  PointMode,
-  Skia,
-  StrokeCap,
-  StrokeJoin,
-} from '@shopify/react-native-skia';
+import { PointMode, Skia, StrokeCap } from '@shopify/react-native-skia';
 
-import { rotateZ } from '@/astro/vector';
 import { BRIGHTNESS_TO_RED } from '@/helpers/theme';
 
-import type { Clouds, Pen, Sketch } from '../scene/sketch';
-import type { Point, View, Viewport } from '../scene/view';
-import { axesOf } from '../scene/view';
-import type { EarthMaps } from './earth-maps';
-import { LOOKS, MOON_SKSL, SUN_SKSL } from './looks';
-import { skslOf } from './sphere-sksl';
+import type { Sketch } from '../scene/sketch';
+import type { Point, Viewport } from '../scene/view';
+import { addLine } from './add-line';
+import { LOOKS } from './looks';
+import { dipped, strokePaint } from './pens';
+import { remembered } from './remembered';
+import type { Imagery } from './shaders';
+import { earthShader, moonShader, SUN_GLARE_RADII, sunShader } from './shaders';
 
-const SUN_GLARE_RADII = 26;
 // prettier-ignore
 const THICK = [[-0.45, -0.25], [0.45, -0.25], [0, 0.5]] as const;
 const THIN = [[0, 0]] as const;
@@ -37,73 +28,12 @@ const DIMMED_TO_RED = BRIGHTNESS_TO_RED.map((weight, at) =>
   at < 3 ? 0.45 * weight : weight,
 );
 
-export interface Materials {
-  maps?: EarthMaps;
-  /** Today's clouds. They replace the bundled ones, and stay where they are. */
-  realClouds?: SkShader;
+export interface Materials extends Imagery {
   font: SkFont | null;
   isRed: boolean;
   /** The colour around letters. */
   haloColor: string;
 }
-
-const remembered = <Value>(make: (key: string) => Value) => {
-  const values = new Map<string, Value>();
-  return (key: string): Value => {
-    if (!values.has(key)) values.set(key, make(key));
-    return values.get(key)!;
-  };
-};
-
-const colorOf = remembered((color): SkColor => Skia.Color(color));
-const compile = (sksl: string): SkRuntimeEffect => {
-  const effect = Skia.RuntimeEffect.Make(sksl);
-  if (!effect) throw new Error('This device cannot draw the globe.');
-  return effect;
-};
-const bodyEffect = remembered(compile);
-const earthEffect = remembered((look) =>
-  compile(skslOf(LOOKS[look as keyof typeof LOOKS])),
-);
-
-const earthUniforms = (
-  view: View,
-  clouds: Clouds,
-  { maps, realClouds }: Materials,
-) => {
-  const drift = realClouds ? 0 : 1;
-  const { centreX, centreY, focalPt, pixelRatio, distance } = view.ecef;
-  const [right, up, back] = axesOf(view.ecef);
-  const sun = rotateZ(view.sunTeme, -view.earthAngleRad);
-  // prettier-ignore
-  return [
-    centreX, centreY, focalPt, 1 / (focalPt * pixelRatio),
-    right.x, right.y, right.z, up.x, up.y, up.z, back.x, back.y, back.z,
-    distance, sun.x, sun.y, sun.z, clouds.opacity, drift * clouds.turns, drift, maps?.width ?? 1,
-  ];
-};
-
-/** By default each letter's width is rounded to a whole point, and a moving label would jitter. */
-export const spacedEvenly = (font: SkFont): SkFont => {
-  font.setSubpixel(true);
-  font.setLinearMetrics(true);
-  return font;
-};
-
-const strokePaint = (cap: StrokeCap): SkPaint => {
-  const paint = Skia.Paint();
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeCap(cap);
-  paint.setStrokeJoin(StrokeJoin.Round);
-  return paint;
-};
-
-const dipped = (paint: SkPaint, { color, opacity, widthPt }: Pen): SkPaint => {
-  paint.setColor(colorOf(color));
-  paint.setAlphaf(opacity);
-  paint.setStrokeWidth(widthPt);
-  return paint;
-};
 
 /** `materials` is read at each use, so its fields may change. */
 export const createSkiaSketch = (materials: Materials) => {
@@ -111,6 +41,8 @@ export const createSkiaSketch = (materials: Materials) => {
   const slotRecorder = Skia.PictureRecorder();
   const round = strokePaint(StrokeCap.Round);
   const butt = strokePaint(StrokeCap.Butt);
+  const square = strokePaint(StrokeCap.Square);
+  square.setAntiAlias(false);
   const letters = Skia.Paint();
   const shaded = Skia.Paint();
   const toRed = Skia.ColorFilter.MakeMatrix(DIMMED_TO_RED);
@@ -141,39 +73,28 @@ export const createSkiaSketch = (materials: Materials) => {
 
   const sketch: Sketch = {
     earth: (view, look, opacity, clouds) => {
-      const { maps, realClouds } = materials;
-      const { centreX, centreY, radiusPt } = view.ecef;
-      const shader = earthEffect(look).makeShaderWithChildren(
-        earthUniforms(view, clouds, materials),
-        LOOKS[look].maps.map(
-          (name) => (name === 'clouds' && realClouds) || maps!.shaders[name],
-        ),
-      );
+      const { centreX: x, centreY: y, radiusPt } = view.ecef;
       // Perspective widens the air a little more than the ground.
       const reachPt = 1.02 * LOOKS[look].reach * radiusPt + 2;
-      disc(shader, { x: centreX, y: centreY }, reachPt, opacity);
+      const shader = earthShader(view, look, clouds, materials);
+      disc(shader, { x, y }, reachPt, opacity);
     },
-    sun: (at, radiusPt, opacity) => {
-      const shader = bodyEffect(SUN_SKSL).makeShader([
-        at.x,
-        at.y,
-        radiusPt,
-        SUN_GLARE_RADII,
-      ]);
-      disc(shader, at, radiusPt * SUN_GLARE_RADII, opacity);
-    },
-    moon: (at, radiusPt, toSun, opacity) => {
-      const shader = bodyEffect(MOON_SKSL).makeShader([
-        at.x,
-        at.y,
-        radiusPt,
-        ...toSun,
-      ]);
-      disc(shader, at, radiusPt, opacity);
-    },
+    sun: (at, radiusPt, opacity) =>
+      disc(sunShader(at, radiusPt), at, radiusPt * SUN_GLARE_RADII, opacity),
+    moon: (at, radiusPt, toSun, opacity) =>
+      disc(moonShader(at, radiusPt, toSun), at, radiusPt, opacity),
     dots: (points, pen) => {
       if (points.length > 0)
         canvas.drawPoints(PointMode.Points, points, dipped(round, pen));
+    },
+    specks: (points, pen) => {
+      if (points.length === 0) return;
+      // Squares of whole pixels, dimmed where they had to grow.
+      const widthPx = pen.widthPt * viewport.pixelRatio;
+      const sidePx = Math.max(1, Math.round(0.9 * widthPx));
+      const opacity = pen.opacity * Math.min(1, widthPx / sidePx);
+      const fitted = { ...pen, opacity, widthPt: sidePx / viewport.pixelRatio };
+      canvas.drawPoints(PointMode.Points, points, dipped(square, fitted));
     },
     line: (points, pen) => {
       if (points.length > 1)
@@ -187,7 +108,7 @@ export const createSkiaSketch = (materials: Materials) => {
     // processor. So width comes from drawing it again, a pixel to either side.
     fineLines: (pen, draw) => {
       const builder = Skia.PathBuilder.Make();
-      draw((points) => builder.addPoly(points, false));
+      draw((points) => addLine(builder, points));
       const path = builder.detach();
       const pixelPt = 1 / viewport.pixelRatio;
       const paint = dipped(butt, { ...pen, widthPt: 0 });
@@ -244,6 +165,7 @@ export const createSkiaSketch = (materials: Materials) => {
         slotRecorder,
         round,
         butt,
+        square,
         letters,
         shaded,
         toRed,

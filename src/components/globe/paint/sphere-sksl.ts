@@ -82,7 +82,7 @@ const READERS: Partial<Record<MapName, string>> = {
   lights: `${smoothReader('lights')}
 // Close up, light stops at the coast, and a steeper curve keeps towns from running together.
 float cityLight(Spot s, float land) {
-  float close = smoothstep(0.8, 0.15, s.texels);
+  float close = 1 - smoothstep(0.15, 0.8, s.texels);
   float light = pow(lightsAt(s, s.uv), 1 + 0.45 * close);
   return light * (1 - 0.75 * close * (1 - land)) * smoothstep(0, 0.4, s.facing);
 }`,
@@ -124,7 +124,7 @@ half4 main(float2 at) {
     s.east = float3(-s.up.y, s.up.x, 0) / s.cosLat;
     s.north = cross(s.up, s.east);
     s.uv = 0.5 + float2(atan(s.up.y, s.up.x + 1e-9) / 2, -atan(s.up.z, s.cosLat)) / PI;
-    s.facing = max(-dot(s.up, s.ray), 1e-3);
+    s.facing = clamp(-dot(s.up, s.ray), 1e-3, 0.99999);
     s.sunUp = dot(s.up, sun);
     s.pixel = pixelAngle * reach;
     s.texels = s.pixel * mapWidth / (2 * PI);

@@ -27,6 +27,8 @@ export interface Sketch {
   moon(at: Point, radiusPt: number, toSun: number[], opacity: number): void;
   sun(at: Point, radiusPt: number, opacity: number): void;
   dots(points: Point[], pen: Pen): void;
+  /** Dots too small for their shape to show, which are much cheaper to draw. */
+  specks(points: Point[], pen: Pen): void;
   line(points: Point[], pen: Pen): void;
   /** Joins the first point to the second, the third to the fourth, and so on. */
   dashes(points: Point[], pen: Pen): void;

@@ -25,6 +25,7 @@ const MAX_EDGED = 2500;
 /** From far away low orbits would merge into a solid ball, so they fade to cover at most this. */
 const MAX_COVER = 0.3;
 const LOW_APOGEE = 2;
+const MAX_SPECK_PT = 1.8;
 
 export interface Dot extends Point {
   satellite: Satellite;
@@ -137,8 +138,12 @@ export const createSwarm = (satellites: Satellite[]) => {
       sketch.dots(shadowed, edgePen(palette, shadowPen));
       sketch.dots(sunlit, edgePen(palette, sunlitPen));
     }
-    sketch.dots(shadowed, shadowPen);
-    sketch.dots(sunlit, sunlitPen);
+    const draw =
+      satellites.length > MAX_EDGED && widthPt < MAX_SPECK_PT
+        ? sketch.specks
+        : sketch.dots;
+    draw(shadowed, shadowPen);
+    draw(sunlit, sunlitPen);
   };
 
   return {
