@@ -9,7 +9,7 @@ import { paletteFor } from '@/helpers/theme';
 import { satellitesWith } from './catalog';
 import { hasRealData, readReal } from './real-data';
 
-export const FULL_CATALOG_SIZE = 16_069;
+const FULL_CATALOG_SIZE = 16_069;
 /** Both the bundled orbits and the full catalogue are fresh. */
 export const GLOBE_MS = Date.parse('2026-08-22T18:00:00Z');
 

@@ -23,7 +23,7 @@ import type { Camera, Viewport } from './scene/view';
 /** A timer cannot wait for less than a frame. */
 const FRAME_MS = 17;
 
-export interface EngineInputs {
+interface EngineInputs {
   content: Content;
   style: GlobeStyle;
   viewport: Viewport;

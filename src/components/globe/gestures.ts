@@ -5,11 +5,14 @@ import type {
 } from 'react-native-gesture-handler';
 
 import { selectOnGlobe, setFollowing } from '@/actions/globe';
+import { now } from '@/services/clock.service';
 
 import { openSatellite } from '../catalog/SatelliteRow';
 import type { Engine } from './engine';
 
 const TAP_SLOP_PT = 8;
+/** A finger that rested this long before lifting did not flick, whatever its last velocity. */
+const REST_MS = 120;
 
 interface Gestures {
   pan: PanGestureConfig;
@@ -21,6 +24,7 @@ interface Gestures {
 /** The camera lives on the JavaScript thread, so the gestures report there. */
 export const gesturesFor = (engine: Engine | undefined): Gestures => {
   let finger = { x: 0, y: 0, count: 0 };
+  let movedAtMs = 0;
   let hasPinched = false;
   return {
     pan: {
@@ -35,6 +39,7 @@ export const gesturesFor = (engine: Engine | undefined): Gestures => {
       onUpdate: ({ x, y, numberOfPointers }) => {
         const from = finger;
         finger = { x, y, count: numberOfPointers };
+        if (x !== from.x || y !== from.y) movedAtMs = now();
         hasPinched ||= numberOfPointers > 1;
         // The middle of the fingers jumps when one lands or lifts.
         if (from.count !== numberOfPointers) return;
@@ -43,7 +48,7 @@ export const gesturesFor = (engine: Engine | undefined): Gestures => {
       },
       onDeactivate: ({ x, y, velocityX, velocityY }) => {
         const velocity = { x: velocityX, y: velocityY };
-        if (!hasPinched)
+        if (!hasPinched && now() - movedAtMs < REST_MS)
           engine?.steer((rig) => rig.release({ x, y }, velocity));
       },
     },

@@ -79,17 +79,16 @@ export const nameCities = (
   labeller: Labeller,
   { ecef, groundPt }: View,
   { muted }: Palette,
-  strength: number,
+  opacity: number,
 ): void => {
   const [, , toCamera] = axesOf(ecef);
   for (let index = 0; index < cities.length; index++) {
     const city = cities[index]!;
-    const room = (city.roomRad * groundPt) / CITY_ROOM_PT;
-    if (room <= 1) break;
+    if (city.roomRad * groundPt <= CITY_ROOM_PT) break;
     const ground = (cityGrounds[index] ??= groundOf(city));
     if (dot(ground, toCamera) < MIN_CITY_FACING) continue;
     if (!project(ecef, ground, at) || !isOnCanvas(ecef, at)) continue;
-    const opacity = strength * Math.min(1, 0.75 + (room - 1));
+
     const style = { color: muted, gapPt: 3, opacity };
     if (labeller.reserve(at, 2) && labeller.beside(city.name, at, style))
       sketch.ring(at, 1.8, { color: muted, opacity, widthPt: 1 });

@@ -66,7 +66,7 @@ export const createOutlines = (file: Uint8Array) => {
   return (sketch: Sketch, view: View, palette: Palette, strength: number) => {
     const widthPt = Math.min(1.1, 0.35 + 0.45 * view.zoom);
     // In red mode the coasts have the colour of the dots, and must not outshine them.
-    const opacity = strength * (palette.ink === palette.sunlit ? 0.35 : 0.8);
+    const opacity = strength * (palette.ink === palette.sunlit ? 0.35 : 0.66);
     const pens = {
       coast: { color: palette.ink, opacity, widthPt },
       border: {

@@ -28,7 +28,7 @@ const REFERENCE_RINGS = [
 }));
 
 /** The places on the ground that have on their horizon a point above `centre`, at `radius`. */
-export const horizonRing = (centre: Vector3, radius: number): Vector3[] => {
+const horizonRing = (centre: Vector3, radius: number): Vector3[] => {
   const up = unit(centre);
   const east = rotateZ({ x: 0, y: 1, z: 0 }, Math.atan2(up.y, up.x));
   const north = cross(up, east);

@@ -41,7 +41,7 @@ const LOW_ORBIT_SPEED = 8.3 / EARTH_RADIUS_KM;
 const LOW_ORBIT_RADIUS = 1.3;
 const TRAINS_LAST_MS = 12 * HOUR_MS;
 
-export interface Frame {
+interface Frame {
   view: View;
   content: Content;
   /** `look` is drawn over `lastLook` until `fade` reaches 1. */
