@@ -73,7 +73,6 @@ module.exports = defineConfig([
       'unused-imports/no-unused-imports': 'error',
       // tsc and the bundler already check these, far faster.
       'import/namespace': 'off',
-      'import/export': 'off',
       'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

@@ -25,7 +25,9 @@ const screenTurnOf = (
 
 export const attitudeSensor: AttitudeSensor = {
   isPresent: () => DeviceMotion.isAvailableAsync(),
+  // On Android the package would ask for "physical activity", which these sensors do not need.
   isAllowed: async (mayAsk) =>
+    Platform.OS === 'android' ||
     (
       await (mayAsk
         ? DeviceMotion.requestPermissionsAsync()

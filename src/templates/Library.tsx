@@ -13,6 +13,7 @@ import { FavoriteButton } from '@/components/library/FavoriteButton';
 import { LibraryRow } from '@/components/library/LibraryRow';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
+import { SavedTransits } from '@/components/transit-detail/SavedTransits';
 import { useLibraryStore } from '@/stores/library.store';
 
 const PROMPT = 'Star a satellite to keep it here';
@@ -74,6 +75,7 @@ export const Library = () => {
         label="New collection"
         onPress={() => setIsCreating(true)}
       />
+      <SavedTransits />
       {isCreating && (
         <Sheet title="New collection" onClose={() => setIsCreating(false)}>
           <CollectionNameForm

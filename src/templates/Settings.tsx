@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Choice } from '@/components/Choice';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { ExtrasCard } from '@/components/settings/ExtrasCard';
 import { SettingField } from '@/components/settings/SettingField';
 import { Toggle } from '@/components/Toggle';
 import { Txt } from '@/components/Txt';
@@ -108,6 +109,7 @@ export const Settings = () => {
           hint="An aurora alert comes when Kp reaches this."
         />
       </Card>
+      <ExtrasCard />
       <Card>
         <ListRow
           icon="information-outline"
