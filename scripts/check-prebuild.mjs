@@ -162,7 +162,6 @@ test('Android: only the permissions that are used, counting those that libraries
     'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
-    'ACTIVITY_RECOGNITION',
     'CAMERA',
     'HIGH_SAMPLING_RATE_SENSORS',
     'INTERNET',
