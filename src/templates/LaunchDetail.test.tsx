@@ -23,6 +23,9 @@ jest.mock('expo-router', () => ({
   useLocalSearchParams: () => ({ id: 'survey' }),
   useIsFocused: () => false,
 }));
+jest.mock('@/components/launches/LockScreenToggle', () => ({
+  LockScreenToggle: () => null,
+}));
 jest.mock('@/components/launches/PadMap', () => ({ PadMap: () => null }));
 
 const tapAddToCalendar = async (granted: boolean) => {
