@@ -1,6 +1,7 @@
 import { refreshAurora } from './aurora';
 import { publishSummary } from './extras';
 import { resyncReminders } from './reminders';
+import { recheckSavedTransits } from './saved-transits';
 import { refreshSources } from './sources';
 import { restoreApp } from './startup';
 
@@ -9,6 +10,7 @@ export const refreshInBackground = async (): Promise<void> => {
   await restoreApp();
   await refreshAurora();
   await refreshSources();
+  await recheckSavedTransits();
   await resyncReminders();
   await publishSummary();
 };
